@@ -1,0 +1,49 @@
+import { z } from 'zod';
+
+/** The default and range of each numeric setting. Every value is an integer and steps by 1. */
+export const NUMERIC_SETTINGS = {
+  limitBpm: { defaultValue: 100, min: 40, max: 200 },
+  delaySec: { defaultValue: 10, min: 3, max: 120 },
+  nudgeIntervalSec: { defaultValue: 60, min: 15, max: 600 },
+  nudgesBeforeAlarm: { defaultValue: 3, min: 1, max: 10 },
+  snoozeMin: { defaultValue: 10, min: 1, max: 60 },
+  dailyBudgetMin: { defaultValue: 30, min: 0, max: 600 },
+  adaptiveOffsetBpm: { defaultValue: 15, min: 5, max: 60 },
+  activityMarginBpm: { defaultValue: 10, min: 0, max: 30 },
+  activityExtraDelaySec: { defaultValue: 20, min: 0, max: 120 },
+};
+export type NumericSettingName = keyof typeof NUMERIC_SETTINGS;
+
+export const OUTPUT_MODES = ['vibrate', 'sound', 'both'] as const;
+export type OutputMode = (typeof OUTPUT_MODES)[number];
+
+export const SAMPLING_MODES = ['saver', 'balanced', 'fastest'] as const;
+export type SamplingMode = (typeof SAMPLING_MODES)[number];
+
+function createNumericSchema(name: NumericSettingName) {
+  const { defaultValue, min, max } = NUMERIC_SETTINGS[name];
+  return z.int().min(min).max(max).default(defaultValue);
+}
+
+/** Validates settings and fills each missing field with its default. */
+export const settingsSchema = z.object({
+  limitBpm: createNumericSchema('limitBpm'),
+  delaySec: createNumericSchema('delaySec'),
+  nudgeIntervalSec: createNumericSchema('nudgeIntervalSec'),
+  nudgesBeforeAlarm: createNumericSchema('nudgesBeforeAlarm'),
+  snoozeMin: createNumericSchema('snoozeMin'),
+  nudgeOutput: z.enum(OUTPUT_MODES).default('vibrate'),
+  alarmOutput: z.enum(OUTPUT_MODES).default('vibrate'),
+  samplingMode: z.enum(SAMPLING_MODES).default('balanced'),
+  adaptiveLimit: z.boolean().default(false),
+  adaptiveOffsetBpm: createNumericSchema('adaptiveOffsetBpm'),
+  activityAware: z.boolean().default(false),
+  activityMarginBpm: createNumericSchema('activityMarginBpm'),
+  activityExtraDelaySec: createNumericSchema('activityExtraDelaySec'),
+  dailyBudgetMin: createNumericSchema('dailyBudgetMin'),
+  healthSync: z.boolean().default(false),
+  disclaimerAcceptedAt: z.int().nonnegative().nullable().default(null),
+});
+export type Settings = z.infer<typeof settingsSchema>;
+
+export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
