@@ -1,0 +1,55 @@
+import { StyleSheet } from 'react-native';
+import { useColors } from '~/hooks/useColors';
+import type { ColorRole } from '~/theme/colors';
+import type { IconName } from '~/theme/icons';
+import { spacing } from '~/theme/tokens';
+import { AppText } from '../primitives/AppText';
+import { Icon } from '../primitives/Icon';
+import { Touchable } from '../primitives/Touchable';
+
+const MIN_HEIGHT_DP = 56;
+
+const VARIANT_ROLES = {
+  primary: { background: 'accent', text: 'onAccent' },
+  secondary: { background: 'accentContainer', text: 'accent' },
+  destructive: { background: 'alertContainer', text: 'alert' },
+} satisfies Record<string, { background: ColorRole; text: ColorRole }>;
+
+interface ButtonProps {
+  label: string;
+  icon?: IconName;
+  variant?: keyof typeof VARIANT_ROLES;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+export function Button({ label, icon, variant = 'primary', disabled, onPress }: ButtonProps) {
+  const colors = useColors();
+  const { background, text } = VARIANT_ROLES[variant];
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.button, { backgroundColor: colors[background] }]}
+    >
+      {icon && <Icon name={icon} color={text} />}
+      <AppText weight="semibold" color={text} style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: MIN_HEIGHT_DP,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: MIN_HEIGHT_DP / 2,
+  },
+  label: { flexShrink: 1, textAlign: 'center' },
+});

@@ -1,0 +1,25 @@
+import { ListRow, type ListRowProps } from '../lists/ListRow';
+import { Touchable } from '../primitives/Touchable';
+import { SwitchIndicator } from './SwitchIndicator';
+
+interface SwitchRowProps extends Omit<ListRowProps, 'trailing'> {
+  value: boolean;
+  disabled?: boolean;
+  onChange: (value: boolean) => void;
+}
+
+/** A switch whose touch target is the whole row. */
+export function SwitchRow({ value, disabled, onChange, ...rowProps }: SwitchRowProps) {
+  return (
+    <Touchable
+      role="switch"
+      aria-label={rowProps.title}
+      aria-checked={value}
+      accessibilityHint={rowProps.subtitle}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+    >
+      <ListRow {...rowProps} trailing={<SwitchIndicator isOn={value} />} />
+    </Touchable>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '~/theme/tokens';
+import { AppText } from '../primitives/AppText';
+
+interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Controls beside the title. They wrap under it when the text is large. */
+  children?: ReactNode;
+}
+
+export function ScreenHeader({ title, subtitle, children }: ScreenHeaderProps) {
+  return (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        <AppText variant="title" role="heading">
+          {title}
+        </AppText>
+        {subtitle !== undefined && (
+          <AppText variant="secondary" color="textMuted">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xxs,
+    paddingHorizontal: spacing.xxs,
+  },
+  titles: { flexGrow: 1, flexShrink: 1 },
+});

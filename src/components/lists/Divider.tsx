@@ -1,0 +1,11 @@
+import { StyleSheet, View } from 'react-native';
+import { useColors } from '~/hooks/useColors';
+
+export function Divider() {
+  const colors = useColors();
+  return <View style={[styles.divider, { backgroundColor: colors.border }]} />;
+}
+
+const styles = StyleSheet.create({
+  divider: { height: 1 },
+});

@@ -1,0 +1,10 @@
+import { createContext } from 'react';
+import type { Localizer } from '~/i18n/localizer';
+import { useRequiredContext } from './useRequiredContext';
+
+export const LocalizerContext = createContext<Localizer | null>(null);
+
+/** Returns the strings with their formatters. For strings alone, use `useTranslation`. */
+export function useLocalizer(): Localizer {
+  return useRequiredContext(LocalizerContext, 'LocalizerContext');
+}

@@ -1,0 +1,23 @@
+export const common = {
+  appName: 'Lento',
+  bpm: 'bpm',
+  bpmValue: '{{bpm}} bpm',
+  seconds: '{{count}} s',
+  minutes: '{{count}} min',
+  hours: '{{count}} h',
+  days_one: '{{count}} day',
+  days_other: '{{count}} days',
+  justNow: 'just now',
+  ago: '{{duration}} ago',
+  today: 'Today',
+  cancel: 'Cancel',
+  close: 'Close',
+  done: 'Done',
+  back: 'Back',
+  tryAgain: 'Try again',
+  decrease: 'Decrease {{name}}',
+  increase: 'Increase {{name}}',
+  disclaimer:
+    'Lento is a wellness aid, not a medical device or a supervised alarm. Wrist readings are approximate.',
+  acceptDisclaimer: 'I understand',
+} as const;
