@@ -1,0 +1,50 @@
+interface Timer {
+  dueTs: number;
+  priority: number;
+  callback: () => void;
+}
+
+/** The order of timers that are due at the same time. A reading precedes a deadline. */
+export const TIMER_PRIORITIES = { wrist: 0, sensor: 1, link: 2, deadline: 3 };
+
+/** Simulated time, shared by both devices. It moves only when it is advanced. */
+export function createTimeline(startTs: number) {
+  let nowTs = startTs;
+  const timers = new Set<Timer>();
+
+  function findNextTimer(): Timer | undefined {
+    let next: Timer | undefined;
+    for (const timer of timers) {
+      const order = next ? timer.dueTs - next.dueTs || timer.priority - next.priority : -1;
+      if (order < 0) next = timer;
+    }
+    return next;
+  }
+
+  /** Runs every timer that is due up to and including `endTs`, in order. */
+  function advanceTo(endTs: number): void {
+    for (let timer = findNextTimer(); timer && timer.dueTs <= endTs; timer = findNextTimer()) {
+      timers.delete(timer);
+      nowTs = timer.dueTs;
+      timer.callback();
+    }
+    nowTs = Math.max(nowTs, endTs);
+  }
+
+  return {
+    /** Returns the true time in epoch milliseconds, whatever a device's clock is set to. */
+    getTs: () => nowTs,
+    advanceTo,
+    advanceBy: (durationMs: number) => advanceTo(nowTs + durationMs),
+    /** Returns the function that cancels the timer. */
+    setTimer: (delayMs: number, priority: number, callback: () => void) => {
+      const timer = { dueTs: nowTs + Math.max(0, delayMs), priority, callback };
+      timers.add(timer);
+      return () => {
+        timers.delete(timer);
+      };
+    },
+  };
+}
+
+export type Timeline = ReturnType<typeof createTimeline>;
