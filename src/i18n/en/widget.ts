@@ -1,1 +1,9 @@
-export const widget = {} as const;
+export const widget = {
+  readingTime: 'at {{time}}',
+  lastReading: 'Last reading {{bpm}} bpm',
+  lastReadingTime: '{{date}} at {{time}}',
+  emptyTitle: 'No readings yet',
+  emptyDetail: 'Tap to open Lento',
+  readingLabel: 'Lento. {{status}}. {{bpm}} {{unit}} {{time}}.',
+  messageLabel: 'Lento. {{status}}. {{title}}. {{detail}}.',
+} as const;

@@ -1,0 +1,27 @@
+import { createStore } from 'zustand/vanilla';
+import type { WidgetContent, WidgetSnapshot } from '~/services/widget/homeWidget';
+
+interface FakeWidgetState {
+  snapshot: WidgetSnapshot | null;
+  updateCount: number;
+}
+
+/** A `HomeWidget` that keeps the latest snapshot in a store. */
+export function createFakeHomeWidget() {
+  const store = createStore<FakeWidgetState>(() => ({ snapshot: null, updateCount: 0 }));
+
+  return {
+    store,
+    showSnapshot: (snapshot: WidgetSnapshot): Promise<void> => {
+      store.setState(({ updateCount }) => ({ snapshot, updateCount: updateCount + 1 }));
+      return Promise.resolve();
+    },
+    /** Returns what the home screen shows at `ts`, in epoch milliseconds. */
+    getContent: (ts: number): WidgetContent | null => {
+      const { snapshot } = store.getState();
+      if (snapshot === null) return null;
+      const { content, expiry } = snapshot;
+      return expiry !== null && ts > expiry.expiresAt ? expiry.staleContent : content;
+    },
+  };
+}
