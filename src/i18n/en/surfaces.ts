@@ -1,1 +1,9 @@
-export const surfaces = {} as const;
+export const surfaces = {
+  noValue: '––',
+  readingTime: ' · {{time}}',
+  tapToOpen: 'Tap to open',
+  tapToResume: 'Tap to resume',
+  readingDescription: '{{status}}, {{bpm}} bpm at {{time}}',
+  tileDescription: '{{state}}. {{footer}}.',
+  complicationDescription: 'Lento: {{state}}',
+} as const;

@@ -1,0 +1,93 @@
+import { getRemainingBudgetMin } from '~/domain/monitor/budget';
+import { getMaxReadingAgeMs } from '~/domain/monitor/staleness';
+import type { DailySummary, Reading } from '~/domain/records';
+import {
+  getLocalDate,
+  getMsUntilMidnight,
+  getTimeOfDayMs,
+  MS_PER_MIN,
+  type ZonedTime,
+} from '~/domain/time';
+import {
+  presentLiveView,
+  STATUS_STYLES,
+  type LiveSource,
+  type LiveView,
+} from '~/features/monitor/presentation';
+import type { Localizer } from '~/i18n/localizer';
+import type { Tone } from '~/theme/colors';
+import type { Snapshot } from '../../services/surfaces';
+
+/** A network time correction of up to this size does not make a snapshot stale. */
+const CLOCK_CORRECTION_MS = MS_PER_MIN;
+
+export interface SurfaceSource extends Omit<LiveSource, 'surface'> {
+  summary: DailySummary;
+  isStartBlocked: boolean;
+}
+
+/** What the tile and the complication have in common. */
+export interface SurfaceView {
+  label: string;
+  tone: Tone;
+  reading: Reading | null;
+  /** Null when the minutes left are unknown. */
+  remainingBudgetMin: number | null;
+}
+
+function getValidFromTs({ reading }: LiveView, now: ZonedTime): number {
+  return (reading?.ts ?? now.ts - getTimeOfDayMs(now)) - CLOCK_CORRECTION_MS;
+}
+
+/** Returns the first time at which the reading, the status or the budget of `view` may be false. */
+function getExpiryTs(view: LiveView, { monitor, settings, now }: SurfaceSource): number {
+  const maxAgeMs = getMaxReadingAgeMs(settings.samplingMode, 'snapshot');
+  const expiryTimes = [now.ts + getMsUntilMidnight(now)];
+  if (view.reading !== null) expiryTimes.push(view.reading.ts + maxAgeMs);
+  if (view.status === 'acquiring') expiryTimes.push(now.ts + maxAgeMs);
+  if (view.status === 'snoozed' && monitor.snoozeUntil !== null) {
+    expiryTimes.push(monitor.snoozeUntil);
+  }
+  return Math.min(...expiryTimes);
+}
+
+function presentCurrentView(view: LiveView, source: SurfaceSource, { t }: Localizer): SurfaceView {
+  const { summary, settings, now, isStartBlocked } = source;
+  const remainingBudgetMin =
+    summary.date === getLocalDate(now) ? getRemainingBudgetMin(summary) : settings.dailyBudgetMin;
+  if (isStartBlocked) {
+    return { label: t('surfaces.tapToResume'), tone: 'warning', reading: null, remainingBudgetMin };
+  }
+  return { label: view.label, tone: view.tone, reading: view.reading, remainingBudgetMin };
+}
+
+function presentStaleView(
+  current: SurfaceView,
+  { monitor, settings }: SurfaceSource,
+  { t }: Localizer,
+): SurfaceView {
+  // Monitoring cannot start without a new snapshot, so only the budget changes on the next day.
+  if (monitor.phase === 'off') return { ...current, remainingBudgetMin: settings.dailyBudgetMin };
+  return {
+    label: t('monitor.status.stale'),
+    tone: STATUS_STYLES.stale.tone,
+    reading: null,
+    remainingBudgetMin: null,
+  };
+}
+
+/** Builds a snapshot whose two versions `presentContent` turns into the content of one surface. */
+export function presentSnapshot<Content>(
+  source: SurfaceSource,
+  localizer: Localizer,
+  presentContent: (view: SurfaceView) => Content,
+): Snapshot<Content> {
+  const liveView = presentLiveView({ ...source, surface: 'snapshot' }, localizer);
+  const currentView = presentCurrentView(liveView, source, localizer);
+  return {
+    current: presentContent(currentView),
+    stale: presentContent(presentStaleView(currentView, source, localizer)),
+    validFromTs: getValidFromTs(liveView, source.now),
+    expiryTs: getExpiryTs(liveView, source),
+  };
+}
