@@ -1,0 +1,62 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '~/components/primitives/Icon';
+import { Touchable } from '~/components/primitives/Touchable';
+import { useColors } from '~/hooks/useColors';
+import type { ColorRole } from '~/theme/colors';
+import type { IconName } from '~/theme/icons';
+import { radii, spacing } from '~/theme/tokens';
+import { useScreenScale } from '../hooks/useDiameter';
+import { WatchText, type WatchTextVariant } from './WatchText';
+
+const PILL_HEIGHT_DP = 34;
+
+const VARIANT_ROLES = {
+  primary: { background: 'accent', text: 'onAccent' },
+  neutral: { background: 'surfaceMuted', text: 'text' },
+} satisfies Record<string, { background: ColorRole; text: ColorRole }>;
+
+interface PillButtonProps {
+  label: string;
+  icon?: IconName;
+  variant?: keyof typeof VARIANT_ROLES;
+  textVariant?: WatchTextVariant;
+  disabled?: boolean;
+  onPress?: () => void;
+}
+
+/** Drawn lower than its touch target, so that it fits near the edge of the round screen. */
+export function PillButton({
+  label,
+  icon,
+  variant = 'primary',
+  textVariant = 'label',
+  disabled,
+  onPress,
+}: PillButtonProps) {
+  const colors = useColors();
+  const minHeight = PILL_HEIGHT_DP * useScreenScale();
+  const { background, text } = VARIANT_ROLES[variant];
+  return (
+    <Touchable aria-label={label} disabled={disabled} onPress={onPress} style={styles.target}>
+      <View style={[styles.pill, { minHeight, backgroundColor: colors[background] }]}>
+        {icon && <Icon name={icon} size={13} color={text} />}
+        <WatchText variant={textVariant} weight="semibold" color={text}>
+          {label}
+        </WatchText>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { alignSelf: 'center' },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxs,
+    minWidth: 80,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.round,
+  },
+});

@@ -1,0 +1,44 @@
+import { MS_PER_SEC, type ZonedTime } from '~/domain/time';
+import { presentLiveView, type LiveView } from '~/features/monitor/presentation';
+import type { Localizer } from '~/i18n/localizer';
+import type { WatchState } from '../../state/watchRuntime';
+
+/** A younger reading is shown without its age, so that a short pause of the sensor goes unseen. */
+const MIN_SHOWN_AGE_MS = 15 * MS_PER_SEC;
+
+/** What stands between the user and Start. */
+export type SetupStep = 'noSensor' | 'disclaimer' | 'permissionDenied' | 'permissionBlocked';
+
+type SetupSource = Pick<WatchState, 'monitor' | 'hasHeartRateSensor' | 'permissions' | 'settings'>;
+
+/** Returns the step that the Live page shows in place of the dial, or null for the dial. */
+export function getSetupStep(source: SetupSource): SetupStep | null {
+  const { monitor, hasHeartRateSensor, permissions, settings } = source;
+  if (!hasHeartRateSensor) return 'noSensor';
+  if (monitor.phase === 'off' && settings.disclaimerAcceptedAt === null) return 'disclaimer';
+  if (permissions.heartRate === 'denied') return 'permissionDenied';
+  if (permissions.heartRate === 'blocked') return 'permissionBlocked';
+  return null;
+}
+
+type ReadoutSource = Pick<WatchState, 'monitor' | 'latestReading' | 'settings' | 'isStartBlocked'>;
+
+interface Readout extends LiveView {
+  /** The line under the heart rate. */
+  detail: string;
+}
+
+export function presentReadout(
+  source: ReadoutSource,
+  now: ZonedTime,
+  localizer: Localizer,
+): Readout {
+  const { t, formatAge } = localizer;
+  const view = presentLiveView({ ...source, now, surface: 'screen' }, localizer);
+  if (source.isStartBlocked) return { ...view, detail: t('watch.live.startBlocked') };
+
+  const limit = source.monitor.effectiveLimit;
+  const ageMs = view.reading === null ? 0 : now.ts - view.reading.ts;
+  if (ageMs < MIN_SHOWN_AGE_MS) return { ...view, detail: t('watch.live.limit', { limit }) };
+  return { ...view, detail: t('watch.live.limitWithAge', { age: formatAge(ageMs), limit }) };
+}

@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { PillButton } from '../../components/PillButton';
+import { ScrollPage } from '../../components/ScrollPage';
+import { getLimitSetting } from '../../features/quickSettings/presentation';
+import { useVisibleState } from '../../state/useVisibleState';
+import { useWatchRuntime } from '../../state/watchContext';
+import { MissingPermissions } from './MissingPermissions';
+import { PhoneLaunchResult } from './PhoneLaunchResult';
+import { SettingStepper } from './SettingStepper';
+
+type LaunchStatus = 'idle' | 'pending' | 'sent' | 'failed';
+
+export function QuickSettingsScreen({ isSelected }: { isSelected: boolean }) {
+  const { t } = useTranslation();
+  const { remoteLauncher } = useWatchRuntime().services;
+  const isAdaptive = useVisibleState((state) => state.settings.adaptiveLimit);
+  const restingBpm = useVisibleState((state) => state.summary.restingBpm);
+  const [launchStatus, setLaunchStatus] = useState<LaunchStatus>('idle');
+
+  async function openPhoneSettings(): Promise<void> {
+    setLaunchStatus('pending');
+    const isSent = await remoteLauncher.openApp('settings');
+    setLaunchStatus(isSent ? 'sent' : 'failed');
+  }
+
+  if (launchStatus === 'sent' || launchStatus === 'failed') {
+    return (
+      <PhoneLaunchResult isSent={launchStatus === 'sent'} onClose={() => setLaunchStatus('idle')} />
+    );
+  }
+
+  return (
+    <ScrollPage isSelected={isSelected} contentStyle={styles.content}>
+      <SettingStepper setting={getLimitSetting(isAdaptive, restingBpm)} />
+      <SettingStepper setting={{ name: 'snoozeMin' }} />
+      <PillButton
+        label={t('watch.quickSettings.openPhone')}
+        variant="neutral"
+        textVariant="detail"
+        disabled={launchStatus === 'pending'}
+        onPress={() => void openPhoneSettings()}
+      />
+      <MissingPermissions />
+    </ScrollPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: 2,
+    paddingTop: '17.5%',
+    paddingBottom: '5%',
+    paddingHorizontal: '7.5%',
+  },
+});
