@@ -6,6 +6,7 @@ import type { WatchStatus } from '~/domain/status';
 import type { Subscribe } from '~/services/platform/emitter';
 import type { StorageProblem } from '~/services/storage/keyValueStore';
 import type { LogReader } from '~/services/storage/logReader';
+import type { ValueStore } from '~/services/storage/valueStore';
 import type { ConnectionStatus } from '~/services/sync/pushChannel';
 import type { WatchCommand } from '~/services/sync/watchCommand';
 
@@ -38,6 +39,8 @@ export interface PhoneState {
 export interface PhoneCore {
   store: StoreApi<PhoneState>;
   log: LogReader;
+  /** For the values of other features, so that their failures appear in `storageProblem`. */
+  valueStore: ValueStore;
   updateSettings: (changes: Partial<Settings>) => void;
   setRunning: (running: boolean) => void;
   /** Resolves to whether the watch confirmed `command` in time. */

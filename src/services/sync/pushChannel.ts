@@ -1,5 +1,7 @@
 import type { Subscribe, Unsubscribe } from '../platform/emitter';
 
+export type Device = 'watch' | 'phone';
+
 /** Carries messages to the other device. It may delay, drop, duplicate or reorder them. */
 export interface PushChannel {
   /** Resolves when the link has accepted the message, which does not mean that it arrived. */
