@@ -1,0 +1,126 @@
+import { clampToRange } from '../range';
+import type { EventType } from '../records';
+import type { Settings } from '../settings';
+import { MS_PER_MIN, MS_PER_SEC, type Instant } from '../time';
+import { getEffectiveDelaySec } from './limit';
+import type { Observation } from './observation';
+
+interface Escalation {
+  phase: 'above' | 'nudging' | 'alarm';
+  aboveSince: number;
+  nudgeCount: number;
+  /** The time with a valid reading since the crossing or the last nudge. */
+  elapsedMs: number;
+}
+
+interface Snooze {
+  phase: 'snoozed';
+  /** The end on the monotonic clock, which decides. */
+  endMs: number;
+  /** The end on the wall clock, for display and for a restart. */
+  snoozeUntil: number;
+}
+
+export type AlertState = { phase: 'off' | 'watching' } | Escalation | Snooze;
+
+interface AlertTransition {
+  alert: AlertState;
+  eventType?: EventType;
+}
+
+const WATCHING: AlertState = { phase: 'watching' };
+
+export function isEscalation(alert: AlertState): alert is Escalation {
+  return 'aboveSince' in alert;
+}
+
+function createSnooze(now: Instant, durationMs: number): Snooze {
+  return {
+    phase: 'snoozed',
+    endMs: now.monotonicMs + durationMs,
+    snoozeUntil: now.ts + durationMs,
+  };
+}
+
+/** Returns the time from the crossing to the first nudge, or from a nudge to the next alert. */
+function getStepDurationMs(escalation: Escalation, settings: Settings, isActive: boolean): number {
+  const isFirstStep = escalation.phase === 'above';
+  return (
+    (isFirstStep ? getEffectiveDelaySec(settings, isActive) : settings.nudgeIntervalSec) *
+    MS_PER_SEC
+  );
+}
+
+function advanceOff(alert: AlertState, { input, settings }: Observation): AlertTransition {
+  if (input.type === 'start') return { alert: WATCHING, eventType: 'start' };
+  if (input.type !== 'restore') return { alert };
+  if (input.snoozeUntil === null) return { alert: WATCHING };
+
+  const snoozeRangeMs = { min: 0, max: settings.snoozeMin * MS_PER_MIN };
+  return {
+    alert: createSnooze(input.now, clampToRange(input.snoozeUntil - input.now.ts, snoozeRangeMs)),
+  };
+}
+
+function advanceWatching({ input, heldBpm, effectiveLimit }: Observation): AlertTransition {
+  if (heldBpm === null || heldBpm <= effectiveLimit) return { alert: WATCHING };
+  return { alert: { phase: 'above', aboveSince: input.now.ts, nudgeCount: 0, elapsedMs: 0 } };
+}
+
+function advanceEscalation(previous: Escalation, observation: Observation): AlertTransition {
+  const { input, settings, heldBpm, effectiveLimit, isActive } = observation;
+  if (input.type === 'snooze') {
+    return { alert: createSnooze(input.now, settings.snoozeMin * MS_PER_MIN), eventType: 'snooze' };
+  }
+  if (observation.wasSignalLost) return advanceWatching(observation);
+
+  const alert = {
+    ...previous,
+    aboveSince: previous.aboveSince + observation.clockShiftMs,
+    elapsedMs: previous.elapsedMs + observation.monitoredMs,
+  };
+  if (heldBpm === null) return { alert };
+  if (heldBpm <= effectiveLimit) return { alert: WATCHING, eventType: 'below' };
+  if (alert.phase === 'alarm' || alert.elapsedMs < getStepDurationMs(alert, settings, isActive)) {
+    return { alert };
+  }
+  if (alert.nudgeCount >= settings.nudgesBeforeAlarm) {
+    return { alert: { ...alert, phase: 'alarm', elapsedMs: 0 }, eventType: 'alarm' };
+  }
+  const nudgeCount = alert.nudgeCount + 1;
+  return { alert: { ...alert, phase: 'nudging', nudgeCount, elapsedMs: 0 }, eventType: 'nudge' };
+}
+
+function advanceSnooze(snooze: Snooze, { input, clockShiftMs }: Observation): AlertTransition {
+  if (input.now.monotonicMs >= snooze.endMs) return { alert: WATCHING, eventType: 'resume' };
+  return { alert: { ...snooze, snoozeUntil: snooze.snoozeUntil + clockShiftMs } };
+}
+
+/** Makes at most one transition of the alert state machine. */
+export function advanceAlert(alert: AlertState, observation: Observation): AlertTransition {
+  if (observation.input.type === 'stop' && alert.phase !== 'off') {
+    return { alert: { phase: 'off' }, eventType: 'stop' };
+  }
+  switch (alert.phase) {
+    case 'off':
+      return advanceOff(alert, observation);
+    case 'watching':
+      return advanceWatching(observation);
+    case 'above':
+    case 'nudging':
+    case 'alarm':
+      return advanceEscalation(alert, observation);
+    case 'snoozed':
+      return advanceSnooze(alert, observation);
+  }
+}
+
+/** Returns the time with a valid reading that remains until the next nudge or the alarm. */
+export function getMsUntilNextAlert(
+  alert: AlertState,
+  settings: Settings,
+  isActive: boolean,
+): number | null {
+  if (!isEscalation(alert) || alert.phase === 'alarm') return null;
+  return getStepDurationMs(alert, settings, isActive) - alert.elapsedMs;
+}

@@ -1,0 +1,29 @@
+import { isEscalating, type Phase } from '../status';
+import { MS_PER_MIN } from '../time';
+import type { Observation } from './observation';
+
+const NEAR_LIMIT_BAND_BPM = 10;
+const CONTINUOUS_TIMEOUT_MS = 2 * MS_PER_MIN;
+
+export interface ContinuousSampling {
+  /** Null while the rate is still near the limit. */
+  endMs: number | null;
+}
+
+function isNearLimit({ signal, effectiveLimit }: Observation): boolean {
+  return signal.status === 'valid' && signal.bpm >= effectiveLimit - NEAR_LIMIT_BAND_BPM;
+}
+
+/** Sampling is continuous near the limit and during an alert, and for 2 min after either. */
+export function advanceContinuousSampling(
+  previous: ContinuousSampling | null,
+  phase: Phase,
+  observation: Observation,
+): ContinuousSampling | null {
+  if (isEscalating(phase) || isNearLimit(observation)) return { endMs: null };
+  if (previous === null || observation.wasSignalLost) return null;
+
+  const { monotonicMs } = observation.input.now;
+  const endMs = previous.endMs ?? monotonicMs + CONTINUOUS_TIMEOUT_MS;
+  return monotonicMs < endMs ? { endMs } : null;
+}

@@ -1,0 +1,31 @@
+import { getEarliestDeadline } from '../deadline';
+import type { Settings } from '../settings';
+import { getMsUntilMidnight } from '../time';
+import { isActivityDetected } from './activity';
+import { getMsUntilNextAlert } from './alert';
+import type { EngineState } from './engineState';
+import { getMsUntilRecovery } from './recovery';
+import { getSamplingDeadline } from './sampling';
+import { getSignalDeadline } from './signal';
+
+/** Returns when `state` next changes without an input, on the monotonic clock; null while off. */
+export function getNextDeadline(state: EngineState, settings: Settings): number | null {
+  const { now, signal, activity, alert, episode, sampling, sensor } = state;
+  if (sampling === null) return null;
+
+  const isActive = isActivityDetected(activity);
+  const getCountdownEndMs = (remainingMs: number | null) =>
+    remainingMs === null || signal.status !== 'valid' ? null : now.monotonicMs + remainingMs;
+
+  return getEarliestDeadline([
+    getCountdownEndMs(getMsUntilNextAlert(alert, settings, isActive)),
+    getCountdownEndMs(getMsUntilRecovery(episode)),
+    alert.phase === 'snoozed' ? alert.endMs : null,
+    getSignalDeadline(signal, sensor?.startMs ?? sampling.nextWindowMs, now.monotonicMs),
+    signal.status === 'offWrist' ? null : getSamplingDeadline(sampling, isActive),
+    sensor && sensor.silenceDeadlineMs,
+    // With the sensor off, the end of activity changes nothing before the next window.
+    sensor && activity.endMs,
+    now.monotonicMs + getMsUntilMidnight(now),
+  ]);
+}

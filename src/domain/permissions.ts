@@ -1,0 +1,13 @@
+import type { Settings } from './settings';
+import { PERMISSION_NAMES, type PermissionName, type WatchPermissions } from './status';
+
+/** Returns the permissions to ask for, most important first. Steps count only when a setting needs them. */
+export function listMissingPermissions(
+  permissions: WatchPermissions,
+  settings: Settings,
+): PermissionName[] {
+  const needsSteps = settings.activityAware;
+  return PERMISSION_NAMES.filter(
+    (name) => permissions[name] !== 'granted' && (name !== 'steps' || needsSteps),
+  );
+}
