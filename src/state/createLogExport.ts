@@ -104,6 +104,7 @@ export function createLogExport(
       activeJob = null;
       await shareFile(file);
     } catch (error) {
+      if (job !== activeJob) return;
       activeJob = null;
       failExport('write', job.fileName, error);
     }

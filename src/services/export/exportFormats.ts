@@ -14,6 +14,7 @@ import { iterateDayRecords } from './dayRecords';
 
 /** The fastest level. The rows repeat so much that higher levels save little. */
 const DEFLATE_LEVEL = 1;
+const CHUNK_OVERVIEW_COUNT = 10;
 
 /** Each step writes one chunk and yields the fraction of the export that is done, from 0 to 1. */
 type ExportSteps = Generator<number, void>;
@@ -42,9 +43,9 @@ function* writeOverviewRows<Row>(
   getRows: (overview: DayOverview) => readonly Row[],
   writeText: TextSink,
 ): ExportSteps {
-  for (const date of dates) {
+  for (const [dayIndex, date] of dates.entries()) {
+    if (dayIndex % CHUNK_OVERVIEW_COUNT === 0) yield 1;
     writeText(formatCsvRows(table, log.loadOverviews(date, date).flatMap(getRows)));
-    yield 1;
   }
 }
 

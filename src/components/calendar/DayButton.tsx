@@ -1,0 +1,63 @@
+import { StyleSheet } from 'react-native';
+import type { LocalDate } from '~/domain/time';
+import type { DayStatus } from '~/features/calendar/presentation';
+import { useColors } from '~/hooks/useColors';
+import { useLocalizer } from '~/hooks/useLocalizer';
+import { radii, spacing } from '~/theme/tokens';
+import { AppText } from '../primitives/AppText';
+import { Touchable } from '../primitives/Touchable';
+import { DayStatusMark } from './DayStatusMark';
+import { WeekdayLabel } from './WeekdayLabel';
+
+/** Two digits at this scale still fit a seventh of a 320 dp screen. */
+const MAX_FONT_SCALE = 1.6;
+
+interface DayButtonProps {
+  date: LocalDate;
+  status: DayStatus;
+  isSelected: boolean;
+  isToday: boolean;
+  hasWeekday?: boolean;
+  disabled?: boolean;
+  onSelect: (date: LocalDate) => void;
+}
+
+/** One of the seven days in a row of the week strip or the calendar. */
+export function DayButton(props: DayButtonProps) {
+  const { date, status, isSelected, isToday, hasWeekday, disabled, onSelect } = props;
+  const { t, formatDate } = useLocalizer();
+  const colors = useColors();
+  const selectedColor = isSelected ? 'onAccent' : undefined;
+  const label = t('log.calendar.day', {
+    date: isToday ? t('common.today') : formatDate(date, 'full'),
+    status: t(`log.calendar.status.${status}`),
+  });
+
+  return (
+    <Touchable
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      disabled={disabled}
+      onPress={() => onSelect(date)}
+      style={[
+        styles.button,
+        hasWeekday && styles.withWeekday,
+        isToday && { backgroundColor: colors.accentContainer },
+        isSelected && { backgroundColor: colors.accent },
+      ]}
+    >
+      {hasWeekday && <WeekdayLabel date={date} color={selectedColor} />}
+      <AppText weight="semibold" color={selectedColor} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {new Date(date).getUTCDate()}
+      </AppText>
+      <DayStatusMark status={status} color={disabled ? 'surface' : selectedColor} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Seven full-size targets need 336 dp, so a narrower row divides its width instead.
+  button: { flex: 1, minWidth: 0, alignItems: 'center', gap: 2, borderRadius: radii.list },
+  withWeekday: { paddingVertical: spacing.xs },
+});

@@ -1,0 +1,22 @@
+import { StyleSheet, View } from 'react-native';
+import type { IconName } from '~/theme/icons';
+import { spacing } from '~/theme/tokens';
+import { AppText } from '../primitives/AppText';
+import { Icon } from '../primitives/Icon';
+
+/** One consequence of a choice, to be read before confirming it. */
+export function NoteRow({ icon, text }: { icon: IconName; text: string }) {
+  return (
+    <View style={styles.row}>
+      <Icon name={icon} size={18} color="textMuted" />
+      <AppText variant="secondary" color="textMuted" style={styles.text}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.xs, paddingHorizontal: spacing.xxs },
+  text: { flex: 1 },
+});

@@ -1,0 +1,69 @@
+import { StyleSheet, View } from 'react-native';
+import { DayButton } from '~/components/calendar/DayButton';
+import { WeekdayLabel } from '~/components/calendar/WeekdayLabel';
+import type { LocalDate } from '~/domain/time';
+import { getMonthRange, listGridWeeks } from '~/features/calendar/calendarDates';
+import { useDayStatuses } from '~/features/calendar/useDayStatuses';
+import { useLocalizer } from '~/hooks/useLocalizer';
+import { usePhoneRuntime, usePhoneState } from '~/state/phoneContext';
+import { MIN_TOUCH_TARGET_DP, spacing } from '~/theme/tokens';
+import { StatusLegend } from './StatusLegend';
+
+interface DayGridProps {
+  monthStart: LocalDate;
+  selectedDate: LocalDate;
+  onSelect: (date: LocalDate) => void;
+}
+
+export function DayGrid({ monthStart, selectedDate, onSelect }: DayGridProps) {
+  const { formatDate } = useLocalizer();
+  const { localeSource } = usePhoneRuntime().services;
+  const todayDate = usePhoneState((state) => state.today.date);
+  const month = getMonthRange(monthStart);
+  const getStatus = useDayStatuses(month);
+  const weeks = listGridWeeks(monthStart, localeSource.getFirstWeekday());
+
+  function renderDay(date: LocalDate) {
+    if (date < month.firstDate || date > month.lastDate) {
+      return <View key={date} style={styles.cell} />;
+    }
+    const status = getStatus(date);
+    return (
+      <DayButton
+        key={date}
+        date={date}
+        status={status}
+        isSelected={date === selectedDate}
+        isToday={date === todayDate}
+        // After a flight to the west, a date later than today can have records.
+        disabled={date > todayDate && status === 'unmonitored'}
+        onSelect={onSelect}
+      />
+    );
+  }
+
+  return (
+    <View role="radiogroup" aria-label={formatDate(monthStart, 'month')} style={styles.grid}>
+      <View aria-hidden style={styles.weekdays}>
+        {weeks[0]?.map((date) => (
+          <View key={date} style={styles.cell}>
+            <WeekdayLabel date={date} />
+          </View>
+        ))}
+      </View>
+      {weeks.map((dates) => (
+        <View key={dates[0]} style={styles.week}>
+          {dates.map(renderDay)}
+        </View>
+      ))}
+      <StatusLegend />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { marginHorizontal: -spacing.xs },
+  weekdays: { flexDirection: 'row', paddingBottom: spacing.xs },
+  week: { flexDirection: 'row', minHeight: MIN_TOUCH_TARGET_DP },
+  cell: { flex: 1, alignItems: 'center' },
+});

@@ -1,0 +1,66 @@
+import { useMemo, useState } from 'react';
+import { Banner } from '~/components/cards/Banner';
+import { Button } from '~/components/controls/Button';
+import { LogScopePicker } from '~/components/events/LogScopePicker';
+import { NoteRow } from '~/components/events/NoteRow';
+import { AppText } from '~/components/primitives/AppText';
+import type { LogScope } from '~/domain/records';
+import type { LocalDate } from '~/domain/time';
+import { listDeleteNotes } from '~/features/deleteLog/presentation';
+import { useLocalizer } from '~/hooks/useLocalizer';
+import { usePhoneRuntime, usePhoneState } from '~/state/phoneContext';
+import { useLogHistory } from '~/state/useLogHistory';
+
+interface DeleteConfirmationProps {
+  date: LocalDate;
+  onDeleted: (scope: LogScope) => void;
+  onClose: () => void;
+}
+
+export function DeleteConfirmation({ date, onDeleted, onClose }: DeleteConfirmationProps) {
+  const localizer = useLocalizer();
+  const { t } = localizer;
+  const { deleteLog } = usePhoneRuntime();
+  const history = useLogHistory();
+  const recordedDates = useMemo(() => history.listDates(), [history]);
+  const todayDate = usePhoneState((state) => state.today.date);
+  const settings = usePhoneState((state) => state.settings);
+  const [scope, setScope] = useState<LogScope>({ type: 'day', date });
+  const [hasFailed, setHasFailed] = useState(false);
+
+  function confirmDelete(): void {
+    if (deleteLog(scope)) onDeleted(scope);
+    else setHasFailed(true);
+  }
+
+  return (
+    <>
+      <AppText variant="secondary" color="textMuted">
+        {t('log.delete.body')}
+      </AppText>
+      <LogScopePicker
+        label={t('log.delete.scopeLabel')}
+        date={date}
+        recordedDates={recordedDates}
+        scope={scope}
+        onChange={setScope}
+      />
+      {listDeleteNotes(scope, todayDate, settings, localizer).map((note) => (
+        <NoteRow key={note.icon} {...note} />
+      ))}
+      {hasFailed && (
+        <Banner
+          icon="alert-circle-outline"
+          title={t('log.delete.failedTitle')}
+          body={t('log.delete.failedBody')}
+        />
+      )}
+      <Button
+        variant="destructive"
+        label={t(`log.delete.confirm.${scope.type}`)}
+        onPress={confirmDelete}
+      />
+      <Button variant="secondary" label={t('log.delete.keep')} onPress={onClose} />
+    </>
+  );
+}

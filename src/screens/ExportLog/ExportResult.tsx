@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+import { EmptyState } from '~/components/cards/EmptyState';
+import { Button } from '~/components/controls/Button';
+import { formatFileSize } from '~/features/exportLog/presentation';
+import { useLocalizer } from '~/hooks/useLocalizer';
+import type { ExportedFile } from '~/state/createLogExport';
+
+interface ExportResultProps {
+  file: ExportedFile;
+  isSharing: boolean;
+  onShare: () => void;
+  onClose: () => void;
+}
+
+/** Android does not report whether the user sent the file, so this says only that it is ready. */
+export function ExportResult({ file, isSharing, onShare, onClose }: ExportResultProps) {
+  const localizer = useLocalizer();
+  const { t } = localizer;
+  const size = formatFileSize(file.byteCount, localizer);
+  return (
+    <>
+      <View aria-live="polite">
+        <EmptyState
+          icon="document-text-outline"
+          tone="accent"
+          title={t('exportLog.ready')}
+          body={t('exportLog.fileDetail', { fileName: file.fileName, size })}
+        />
+      </View>
+      <Button
+        variant="secondary"
+        icon="share-outline"
+        label={t('exportLog.shareAgain')}
+        disabled={isSharing}
+        onPress={onShare}
+      />
+      <Button label={t('common.done')} onPress={onClose} />
+    </>
+  );
+}
