@@ -21,7 +21,7 @@ interface ChartProps {
   timeAxis: ReactNode;
   /** Returns SVG elements, which are drawn over the grid. */
   renderMarks: (scales: PlotScales) => ReactNode;
-  getReadout: (point: Point) => Readout;
+  getReadout: (point: Point) => Readout | null;
 }
 
 /** The frame of every phone chart: axes, grid, gaps, legend, touch readout and spoken summary. */

@@ -16,12 +16,13 @@ interface TouchReadoutProps {
   spokenSummary: string;
   scales: PlotScales;
   /** Receives the touched position in the chart's own units. */
-  getReadout: (point: Point) => Readout;
+  getReadout: (point: Point) => Readout | null;
 }
 
 /** Covers a plot and describes the touched position. It yields the touch to a vertical scroll. */
 export function TouchReadout({ spokenSummary, scales, getReadout }: TouchReadoutProps) {
   const [touch, setTouch] = useState<Touch | null>(null);
+  const readout = touch && getReadout({ x: scales.x.invert(touch.x), y: scales.y.invert(touch.y) });
 
   useEffect(() => {
     if (!touch?.isReleased) return;
@@ -50,12 +51,7 @@ export function TouchReadout({ spokenSummary, scales, getReadout }: TouchReadout
       onResponderTerminate={() => setTouch(null)}
       style={StyleSheet.absoluteFill}
     >
-      {touch && (
-        <ReadoutBubble
-          readout={getReadout({ x: scales.x.invert(touch.x), y: scales.y.invert(touch.y) })}
-          scales={scales}
-        />
-      )}
+      {readout && <ReadoutBubble readout={readout} scales={scales} />}
     </View>
   );
 }

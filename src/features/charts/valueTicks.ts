@@ -2,7 +2,7 @@ import { ticks } from 'd3-array';
 import type { Range } from '~/domain/range';
 import type { ValueAxisView } from './model';
 
-export const TARGET_TICK_COUNT = 4;
+const TARGET_TICK_COUNT = 4;
 
 /** The part of the axis that one label needs at the largest text size. */
 const LABEL_HEIGHT_FRACTION = 0.14;

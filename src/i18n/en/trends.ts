@@ -1,1 +1,40 @@
-export const trends = {} as const;
+export const trends = {
+  title: 'Trends',
+  dateRange: '{{start}} to {{end}}',
+  period: { label: 'Period', 14: '2 weeks', 30: '30 days', 90: '90 days' },
+  recovery: {
+    title: 'Recovery time',
+    median: '{{duration}} median',
+    single: '{{duration}} for one recovery',
+    explanation: 'From your peak to back under your limit',
+    episodeLegend: 'Each recovery',
+    medianLegend: '30-day median',
+    minutesOrMore: '{{count}}+ min',
+    episodeTime: '{{date}}, {{time}}',
+    peak: 'Peak {{bpm}} bpm',
+    rollingMedian: '30-day median {{duration}}',
+    summary_one: 'Recovery time chart. One recovery, of {{shortest}}.',
+    summary_other:
+      'Recovery time chart. {{count}} recoveries, from {{shortest}} to {{longest}}. The 30-day median went from {{firstMedian}} to {{lastMedian}}.',
+    emptyTitle: 'No recoveries recorded yet',
+    emptyBody:
+      'One is recorded when your heart rate goes above your limit, then stays under it for a minute.',
+    emptyPeriodTitle: 'No recoveries in this period',
+  },
+  timeAbove: {
+    title: 'Time above your limit',
+    typical: '{{duration}} on a typical day',
+    single: '{{duration}} on one day',
+    withinBudget_one: 'Within budget on {{withinCount}} of {{count}} monitored day',
+    withinBudget_other: 'Within budget on {{withinCount}} of {{count}} monitored days',
+    budgetLegend: 'Budget',
+    overBudgetLegend: 'Over budget',
+    unit: 'min',
+    above: '{{duration}} above',
+    budget: 'Budget {{duration}}',
+    monitored: 'Monitored {{duration}}',
+    summary: 'Chart of daily time above your limit. From {{shortest}} to {{longest}} a day.',
+    emptyTitle: 'No monitored days in this period',
+    emptyBody: 'Turn on monitoring to see each day beside your budget.',
+  },
+} as const;

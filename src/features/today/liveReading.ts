@@ -1,0 +1,118 @@
+import { getBaseLimit } from '~/domain/monitor/limit';
+import { isEscalating, type MonitorState } from '~/domain/status';
+import type { ZonedTime } from '~/domain/time';
+import type { Localizer } from '~/i18n/localizer';
+import type { PhoneState } from '~/state/phoneCore';
+import {
+  presentLiveView,
+  STATUS_STYLES,
+  type LiveSource,
+  type LiveView,
+} from '../monitor/presentation';
+import { getMonitoringBlocker } from './monitoringSwitch';
+
+export interface LiveReadingSource extends Pick<
+  PhoneState,
+  'settings' | 'watchStatus' | 'latestReading' | 'connectionStatus'
+> {
+  restingBpm: number | null;
+}
+
+interface LiveReadingView extends LiveView {
+  headline: string;
+  details: string[];
+  canSnooze: boolean;
+}
+
+export function selectLiveReadingSource(state: PhoneState): LiveReadingSource {
+  const { settings, watchStatus, latestReading, connectionStatus, today } = state;
+  const restingBpm = today.summary?.restingBpm ?? null;
+  return { settings, watchStatus, latestReading, connectionStatus, restingBpm };
+}
+
+/** While the watch is not monitoring, the limit comes from the phone's own settings. */
+function getMonitorState({ watchStatus, settings, restingBpm }: LiveReadingSource): MonitorState {
+  const isMonitoring =
+    watchStatus !== null &&
+    watchStatus.monitor.phase !== 'off' &&
+    getMonitoringBlocker(watchStatus) === null;
+  if (isMonitoring) return watchStatus.monitor;
+  return {
+    phase: 'off',
+    aboveSince: null,
+    nudgeCount: 0,
+    snoozeUntil: null,
+    sensorStatus: 'acquiring',
+    effectiveLimit: getBaseLimit(settings, restingBpm),
+  };
+}
+
+/** A sensor status has no timestamp by which to expire, so it is live only while connected. */
+function expireSensorStatus(
+  view: LiveView,
+  { connectionStatus }: LiveReadingSource,
+  { t }: Localizer,
+): LiveView {
+  const isSensorStatus = view.status === 'acquiring' || view.status === 'noReading';
+  if (!isSensorStatus || connectionStatus === 'connected') return view;
+  return { ...view, ...STATUS_STYLES.stale, status: 'stale', label: t('monitor.status.stale') };
+}
+
+function formatLimitDistance(bpm: number, limitBpm: number, { t }: Localizer): string {
+  if (bpm === limitBpm) return t('today.headline.atLimit');
+  const count = Math.abs(bpm - limitBpm);
+  return t(bpm < limitBpm ? 'today.headline.underLimit' : 'today.headline.overLimit', { count });
+}
+
+function formatHeadline(
+  { status, reading }: LiveView,
+  { monitor, latestReading }: LiveSource,
+  localizer: Localizer,
+): string {
+  const { t } = localizer;
+  if (status === 'off')
+    return t(latestReading ? 'today.headline.off' : 'today.headline.noReadingYet');
+  if (status === 'nudging' || status === 'alarm') return t(`today.headline.${status}`);
+  if (reading !== null && status !== 'stale') {
+    return formatLimitDistance(reading.bpm, monitor.effectiveLimit, localizer);
+  }
+  if (status === 'stale' || monitor.sensorStatus === 'valid') return t('today.headline.stale');
+  return t(`today.headline.${monitor.sensorStatus}`);
+}
+
+function formatDetails(
+  { status, reading }: LiveView,
+  { monitor, latestReading, now }: LiveSource,
+  { t, formatAge, formatElapsed }: Localizer,
+): string[] {
+  const limitBpm = monitor.effectiveLimit;
+  const firstLine =
+    status === 'noReading' ? t('today.detail.alertsPaused') : t('today.detail.limit', { limitBpm });
+  if (latestReading === null) return [firstLine];
+
+  const age = formatAge(now.ts - latestReading.ts);
+  if (reading === null)
+    return [firstLine, t('today.detail.lastReading', { bpm: latestReading.bpm, age })];
+  if (monitor.aboveSince === null) return [t('today.detail.limitWithAge', { limitBpm, age })];
+
+  // The watch's clock may be slightly ahead of the phone's.
+  const duration = formatElapsed(Math.max(0, now.ts - monitor.aboveSince));
+  return [t('today.detail.aboveFor', { limitBpm, duration }), t('today.detail.measured', { age })];
+}
+
+export function presentLiveReading(
+  source: LiveReadingSource,
+  now: ZonedTime,
+  localizer: Localizer,
+): LiveReadingView {
+  const { settings, latestReading } = source;
+  const monitor = getMonitorState(source);
+  const liveSource: LiveSource = { monitor, latestReading, settings, now, surface: 'screen' };
+  const view = expireSensorStatus(presentLiveView(liveSource, localizer), source, localizer);
+  return {
+    ...view,
+    headline: formatHeadline(view, liveSource, localizer),
+    details: formatDetails(view, liveSource, localizer),
+    canSnooze: view.status === monitor.phase && isEscalating(monitor.phase),
+  };
+}

@@ -1,0 +1,104 @@
+import { median } from 'd3-array';
+import { getOverBudgetMin } from '~/domain/monitor/budget';
+import { addDays } from '~/domain/time';
+import type { Localizer } from '~/i18n/localizer';
+import type { Bar, ChartView, LegendEntry, Readout, ValueAxisView } from '../charts/model';
+import { fillThresholds, findGaps, getSlotCenter, getSlotIndex } from '../charts/slots';
+import { createValueTicks } from '../charts/valueTicks';
+import type { Period } from './period';
+
+const MIN_AXIS_END_MIN = 4;
+const AXIS_PADDING_FACTOR = 1.1;
+
+interface TimeAboveView extends ChartView {
+  keyFigure: string;
+  budgetSummary: string;
+  barsWithinBudget: Bar[];
+  barsOverBudget: Bar[];
+  /** The budget of each day. */
+  budgetsMin: number[];
+}
+
+function splitBarsByBudget({ days }: Period) {
+  const barsWithinBudget: Bar[] = [];
+  const barsOverBudget: Bar[] = [];
+  days.forEach((day, index) => {
+    if (day === null) return;
+    const bars = getOverBudgetMin(day.summary) > 0 ? barsOverBudget : barsWithinBudget;
+    bars.push({ index, min: 0, max: day.summary.minutesAbove });
+  });
+  return { barsWithinBudget, barsOverBudget };
+}
+
+function createValueAxis(valuesMin: number[], budgetMin: number, { t }: Localizer): ValueAxisView {
+  const range = { min: 0, max: Math.max(MIN_AXIS_END_MIN, ...valuesMin) * AXIS_PADDING_FACTOR };
+  return { range, ticks: createValueTicks(range, budgetMin), unit: t('trends.timeAbove.unit') };
+}
+
+function createLegend(hasDayOverBudget: boolean, { t }: Localizer): LegendEntry[] {
+  const budgetEntry: LegendEntry = {
+    label: t('trends.timeAbove.budgetLegend'),
+    symbol: 'dashedLine',
+    color: 'textMuted',
+  };
+  if (!hasDayOverBudget) return [budgetEntry];
+  return [
+    budgetEntry,
+    { label: t('trends.timeAbove.overBudgetLegend'), symbol: 'square', color: 'alert' },
+  ];
+}
+
+/** Returns null for a period without a monitored day. */
+export function presentTimeAbove(period: Period, localizer: Localizer): TimeAboveView | null {
+  const { t, formatMinutes } = localizer;
+  const summaries = period.days.flatMap((day) => day?.summary ?? []);
+  const lastSummary = summaries.at(-1);
+  if (lastSummary === undefined) return null;
+
+  const minutesAbove = summaries.map((summary) => summary.minutesAbove);
+  const recordedBudgetsMin = period.days.map((day) => day?.summary.budgetMin ?? null);
+  const budgetsMin = fillThresholds(recordedBudgetsMin, lastSummary.budgetMin);
+  const bars = splitBarsByBudget(period);
+  return {
+    keyFigure: t(summaries.length === 1 ? 'trends.timeAbove.single' : 'trends.timeAbove.typical', {
+      duration: formatMinutes(median(minutesAbove) ?? 0),
+    }),
+    budgetSummary: t('trends.timeAbove.withinBudget', {
+      withinCount: bars.barsWithinBudget.length,
+      count: summaries.length,
+    }),
+    ...bars,
+    budgetsMin,
+    slotCount: period.days.length,
+    valueAxis: createValueAxis([...minutesAbove, ...budgetsMin], lastSummary.budgetMin, localizer),
+    gaps: findGaps(period.days),
+    legend: createLegend(bars.barsOverBudget.length > 0, localizer),
+    spokenSummary: t('trends.timeAbove.summary', {
+      shortest: formatMinutes(Math.min(...minutesAbove)),
+      longest: formatMinutes(Math.max(...minutesAbove)),
+    }),
+  };
+}
+
+/** Describes the day at `x`. */
+export function presentTimeAboveReadout(
+  { firstDate, days }: Period,
+  x: number,
+  { t, formatDate, formatMinutes }: Localizer,
+): Readout {
+  const index = getSlotIndex(x, days.length);
+  const date = formatDate(addDays(firstDate, index), 'full');
+  const summary = days[index]?.summary;
+  if (summary === undefined) {
+    return { x: getSlotCenter(index), value: t('chart.notMonitored'), details: [date] };
+  }
+  return {
+    x: getSlotCenter(index),
+    value: t('trends.timeAbove.above', { duration: formatMinutes(summary.minutesAbove) }),
+    details: [
+      date,
+      t('trends.timeAbove.budget', { duration: formatMinutes(summary.budgetMin) }),
+      t('trends.timeAbove.monitored', { duration: formatMinutes(summary.minutesMonitored) }),
+    ],
+  };
+}

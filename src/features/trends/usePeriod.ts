@@ -1,0 +1,37 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
+import { shallow } from 'zustand/shallow';
+import { usePhoneRuntime } from '~/state/phoneContext';
+import type { PhoneState } from '~/state/phoneCore';
+import { loadPeriod, type Period } from './period';
+
+/** Selects the values whose change is visible in a trend. Most readings change none of them. */
+function selectRevision({ today, historyRevision }: PhoneState) {
+  return {
+    date: today.date,
+    historyRevision,
+    episodeCount: today.episodes.length,
+    isMonitored: (today.summary?.minutesMonitored ?? 0) > 0,
+    minutesAbove: Math.ceil(today.summary?.minutesAbove ?? 0),
+    budgetMin: today.summary?.budgetMin,
+  };
+}
+
+/** Returns the `dayCount` days until today. It follows the log only while the screen is focused. */
+export function usePeriod(dayCount: number): Period {
+  const { log, store } = usePhoneRuntime();
+  const [revision, setRevision] = useState(() => selectRevision(store.getState()));
+
+  useFocusEffect(
+    useCallback(() => {
+      function updateRevision() {
+        const nextRevision = selectRevision(store.getState());
+        if (!shallow(revision, nextRevision)) setRevision(nextRevision);
+      }
+      updateRevision();
+      return store.subscribe(updateRevision);
+    }, [store, revision]),
+  );
+
+  return useMemo(() => loadPeriod(log, revision.date, dayCount), [log, revision, dayCount]);
+}
