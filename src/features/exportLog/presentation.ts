@@ -5,7 +5,7 @@ import type { ExportFormat } from '~/services/export/exportFormats';
 const BYTES_PER_KB = 1000;
 const KB_PER_MB = 1000;
 
-/** A spreadsheet holds 1,048,576 rows, and a day in Balanced has some 30,000 readings. */
+/** A spreadsheet holds 1,048,576 rows, and a day can have 30,000 readings or more. */
 const MAX_SPREADSHEET_DAY_COUNT = 30;
 
 export function formatFileSize(byteCount: number, { t }: Localizer): string {

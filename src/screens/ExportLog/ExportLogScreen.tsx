@@ -2,9 +2,9 @@ import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Banner } from '~/components/cards/Banner';
+import { ActionMessage } from '~/components/controls/ActionMessage';
 import { Button } from '~/components/controls/Button';
 import { LogScopePicker } from '~/components/events/LogScopePicker';
-import { NoteRow } from '~/components/events/NoteRow';
 import { Sheet } from '~/components/layout/Sheet';
 import { AppText } from '~/components/primitives/AppText';
 import type { LogScope } from '~/domain/records';
@@ -61,7 +61,7 @@ export function ExportLogScreen({ route, navigation }: RootScreenProps<'ExportLo
           />
           <FormatPicker format={format} onChange={setFormat} />
           {isLargeCsv(scope, format, recordedDates.length) && (
-            <NoteRow icon="information-circle-outline" text={t('exportLog.largeCsvNote')} />
+            <ActionMessage text={t('exportLog.largeCsvNote')} isFailure={false} />
           )}
           {state.status === 'failed' && (
             <Banner

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
+import { AppText } from '~/components/primitives/AppText';
+import { Icon } from '~/components/primitives/Icon';
 import type { IconName } from '~/theme/icons';
 import { spacing } from '~/theme/tokens';
-import { AppText } from '../primitives/AppText';
-import { Icon } from '../primitives/Icon';
 
-/** One consequence of a choice, to be read before confirming it. */
+/** One consequence of the deletion, to be read before confirming it. */
 export function NoteRow({ icon, text }: { icon: IconName; text: string }) {
   return (
     <View style={styles.row}>
