@@ -1,4 +1,6 @@
 export const widget = {
+  name: 'Heart rate',
+  description: 'Your latest reading from the watch',
   readingTime: 'at {{time}}',
   lastReading: 'Last reading {{bpm}} bpm',
   lastReadingTime: '{{date}} at {{time}}',
