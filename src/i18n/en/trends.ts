@@ -1,7 +1,7 @@
 export const trends = {
   title: 'Trends',
   dateRange: '{{start}} to {{end}}',
-  period: { label: 'Period', 14: '2 weeks', 30: '30 days', 90: '90 days' },
+  period: { label: 'Period', days14: '2 weeks', days30: '30 days', days90: '90 days' },
   recovery: {
     title: 'Recovery time',
     median: '{{duration}} median',

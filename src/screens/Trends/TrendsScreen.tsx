@@ -24,7 +24,10 @@ export function TrendsScreen() {
       />
       <SegmentedControl
         label={t('trends.period.label')}
-        options={PERIOD_DAY_COUNTS.map((value) => ({ value, label: t(`trends.period.${value}`) }))}
+        options={PERIOD_DAY_COUNTS.map((value) => ({
+          value,
+          label: t(`trends.period.days${value}`),
+        }))}
         value={dayCount}
         onChange={setDayCount}
       />

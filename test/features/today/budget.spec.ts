@@ -1,0 +1,34 @@
+import { presentBudget } from '~/features/today/budget';
+import { createTestLocalizer } from '../../support/createTestLocalizer';
+
+const localizer = createTestLocalizer();
+
+describe('presentBudget', () => {
+  it('rounds so that the minutes left and used add up to the budget', () => {
+    expect(presentBudget(30, 10.6, localizer)).toMatchObject({
+      remaining: '20 min left',
+      usage: '10 of 30 used',
+    });
+  });
+
+  it.each([
+    { minutesAbove: 0, fraction: 1, tone: 'accent' },
+    { minutesAbove: 29, fraction: 0.275, tone: 'accent' },
+    { minutesAbove: 30, fraction: 0.25, tone: 'warning' },
+    { minutesAbove: 40, fraction: 0, tone: 'warning' },
+    { minutesAbove: 41, fraction: 0, tone: 'alert' },
+  ])('drains to $fraction after $minutesAbove of 40 min', ({ minutesAbove, ...expected }) => {
+    expect(presentBudget(40, minutesAbove, localizer)).toMatchObject(expected);
+  });
+
+  it('states the minutes over an exhausted budget', () => {
+    expect(presentBudget(30, 42, localizer)).toMatchObject({
+      remaining: '0 min left',
+      usage: '12 min over',
+    });
+  });
+
+  it('shows an empty gauge for a budget of 0', () => {
+    expect(presentBudget(0, 0, localizer)).toMatchObject({ remaining: '0 min left', fraction: 0 });
+  });
+});
