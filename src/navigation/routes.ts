@@ -11,11 +11,16 @@ export type TabParams = {
   Settings: undefined;
 };
 
-export type RootParams = {
+/** The routes of first run, in order. */
+export const FIRST_RUN_STEPS = ['Welcome', 'WatchCheck', 'Permissions', 'InitialLimit'] as const;
+export type FirstRunStep = (typeof FIRST_RUN_STEPS)[number];
+
+export type RootParams = Record<FirstRunStep, undefined> & {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Calendar: { date: LocalDate };
   ExportLog: { date: LocalDate };
   DeleteLog: { date: LocalDate };
+  Privacy: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<

@@ -10,12 +10,19 @@ interface TextButtonProps {
   /** Replaces `label` for screen readers, where the label alone is ambiguous. */
   spokenLabel?: string;
   icon?: IconName;
+  disabled?: boolean;
   onPress: () => void;
 }
 
-export function TextButton({ label, spokenLabel = label, icon, onPress }: TextButtonProps) {
+export function TextButton({
+  label,
+  spokenLabel = label,
+  icon,
+  disabled,
+  onPress,
+}: TextButtonProps) {
   return (
-    <Touchable aria-label={spokenLabel} onPress={onPress} style={styles.button}>
+    <Touchable aria-label={spokenLabel} disabled={disabled} onPress={onPress} style={styles.button}>
       {icon && <Icon name={icon} size={16} color="accent" />}
       <AppText variant="secondary" weight="semibold" color="accent" style={styles.label}>
         {label}

@@ -10,4 +10,12 @@ export const contentStyles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingBottom: spacing.xl,
   },
+  /** Turns `column` into the row that holds a back button. */
+  topBar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    height: 64,
+    paddingBottom: 0,
+  },
 });

@@ -10,10 +10,19 @@ export interface ListRowProps {
   subtitle?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** Placed under the subtitle. */
+  children?: ReactNode;
 }
 
 /** The layout of one row. `LinkRow`, `SwitchRow` and `RadioRow` make it a control. */
-export function ListRow({ title, titleWeight, subtitle, leading, trailing }: ListRowProps) {
+export function ListRow({
+  title,
+  titleWeight,
+  subtitle,
+  leading,
+  trailing,
+  children,
+}: ListRowProps) {
   return (
     <View style={styles.row}>
       {leading}
@@ -24,6 +33,7 @@ export function ListRow({ title, titleWeight, subtitle, leading, trailing }: Lis
             {subtitle}
           </AppText>
         )}
+        {children}
       </View>
       {trailing}
     </View>

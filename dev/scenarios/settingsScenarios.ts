@@ -1,0 +1,58 @@
+import { MS_PER_SEC } from '~/domain/time';
+import type { Scenario } from './scenario';
+
+const states: Omit<Scenario, 'surface'>[] = [
+  { name: 'settings-top', sampleDayCount: 2 },
+  {
+    name: 'settings-all',
+    sampleDayCount: 2,
+    settings: { adaptiveLimit: true, adaptiveOffsetBpm: 35, activityAware: true },
+    isFullLength: true,
+  },
+  { name: 'settings-adaptive-fallback', settings: { adaptiveLimit: true } },
+  {
+    name: 'settings-escalation-shortest',
+    settings: { limitBpm: 40, delaySec: 3, nudgeIntervalSec: 15, nudgesBeforeAlarm: 1 },
+    scrollToText: 'Nudges and alarm',
+  },
+  {
+    name: 'settings-escalation-longest',
+    settings: { limitBpm: 200, delaySec: 119, nudgeIntervalSec: 599, nudgesBeforeAlarm: 10 },
+    scrollToText: 'Nudges and alarm',
+  },
+  {
+    name: 'settings-changes-waiting',
+    setUp: ({ link }) => link.setStatus('outOfRange'),
+    presses: ['Settings', 'Decrease Heart rate limit'],
+  },
+  {
+    name: 'settings-try-it',
+    setUp: ({ link }) => link.setStatus('outOfRange'),
+    presses: ['Settings', 'Try it: nudge'],
+    scrollToText: 'Vibration and sound',
+  },
+  {
+    name: 'settings-permissions-missing',
+    setUp: ({ watch, timeline }) => {
+      watch.setPermissions({ notifications: 'denied', exactAlarms: 'blocked' });
+      timeline.advanceBy(MS_PER_SEC);
+    },
+  },
+  {
+    name: 'settings-steps-missing',
+    settings: { activityAware: true },
+    setUp: ({ watch, timeline }) => {
+      watch.setPermissions({ steps: 'denied' });
+      timeline.advanceBy(MS_PER_SEC);
+    },
+    scrollToText: 'Activity awareness',
+  },
+  { name: 'settings-about', scrollToText: 'About' },
+  { name: 'settings-privacy', presses: ['Settings', 'Privacy'] },
+];
+
+export const settingsScenarios = states.map((state): Scenario => ({
+  surface: 'phone',
+  presses: ['Settings'],
+  ...state,
+}));

@@ -1,0 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from './IconButton';
+
+export function BackButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="arrow-back"
+      tone="neutral"
+      label={t('common.back')}
+      onPress={() => navigation.goBack()}
+    />
+  );
+}

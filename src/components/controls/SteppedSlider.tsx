@@ -1,0 +1,77 @@
+import Slider from '@react-native-community/slider';
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Range } from '~/domain/range';
+import { useColors } from '~/hooks/useColors';
+import { MIN_TOUCH_TARGET_DP, spacing } from '~/theme/tokens';
+import { StepperButton } from '../primitives/StepperButton';
+
+const THUMB_SIZE_DP = 22;
+const TRACK_ALPHA_HEX = '40';
+
+export interface SteppedSliderProps {
+  /** Names the slider and its buttons for screen readers. */
+  label: string;
+  value: number;
+  /** `value` with its unit. */
+  valueText: string;
+  range: Range;
+  /** Called at each step of a drag or a hold. */
+  onChange: (value: number) => void;
+  /** Called once with the final value of a tap, a drag or a hold. */
+  onRelease: (value: number) => void;
+}
+
+/** An integer slider between a − and a + button. */
+export function SteppedSlider({ label, valueText, ...stepperProps }: SteppedSliderProps) {
+  const { value, range, onChange, onRelease } = stepperProps;
+  const colors = useColors();
+  const isDraggingRef = useRef(false);
+
+  function startDrag(): void {
+    isDraggingRef.current = true;
+  }
+
+  function changeValue(nextValue: number): void {
+    // TalkBack and keyboards change the value without a drag, so no release follows.
+    if (isDraggingRef.current) onChange(nextValue);
+    else onRelease(nextValue);
+  }
+
+  function endDrag(finalValue: number): void {
+    isDraggingRef.current = false;
+    onRelease(finalValue);
+  }
+
+  return (
+    <View style={styles.row}>
+      <StepperButton direction="decrease" name={label} {...stepperProps} />
+      <Slider
+        // The native slider does not translate `aria-*` props.
+        accessible
+        accessibilityRole="adjustable"
+        accessibilityLabel={label}
+        accessibilityValue={{ text: valueText }}
+        value={value}
+        minimumValue={range.min}
+        maximumValue={range.max}
+        step={1}
+        onSlidingStart={startDrag}
+        onValueChange={changeValue}
+        onSlidingComplete={endDrag}
+        thumbSize={THUMB_SIZE_DP}
+        thumbTintColor={colors.accent}
+        minimumTrackTintColor={colors.accent}
+        maximumTrackTintColor={colors.textMuted + TRACK_ALPHA_HEX}
+        style={styles.slider}
+      />
+      <StepperButton direction="increase" name={label} {...stepperProps} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  // As a row, the library's wrapper stretches the slider to the full height of the target.
+  slider: { flex: 1, flexDirection: 'row', height: MIN_TOUCH_TARGET_DP },
+});

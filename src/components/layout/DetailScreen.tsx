@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { BackButton } from '../controls/BackButton';
+import { contentStyles } from './contentStyles';
+import { ScreenHeader } from './ScreenHeader';
+import { ScrollScreen } from './ScrollScreen';
+
+interface DetailScreenProps {
+  title: string;
+  subtitle?: string;
+  children: ReactNode;
+}
+
+/** A scrolling screen that is pushed over the tabs, with a button that leads back. */
+export function DetailScreen({ title, subtitle, children }: DetailScreenProps) {
+  const header = (
+    <View style={[contentStyles.column, contentStyles.topBar]}>
+      <BackButton />
+    </View>
+  );
+  return (
+    <ScrollScreen header={header}>
+      <ScreenHeader title={title} subtitle={subtitle} />
+      {children}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,95 @@
+import { getAdaptiveLimit } from '~/domain/monitor/limit';
+import { WINDOW_DURATION_MS, WINDOW_PERIOD_MS } from '~/domain/monitor/samplingPeriod';
+import type { NumericSettingName, SamplingMode, Settings } from '~/domain/settings';
+import { MS_PER_SEC } from '~/domain/time';
+import type { Localizer } from '~/i18n/localizer';
+import type { PhoneState } from '~/state/phoneCore';
+
+export function formatSettingValue(
+  name: NumericSettingName,
+  value: number,
+  { t, formatSeconds, formatMinutes }: Localizer,
+): string {
+  switch (name) {
+    case 'limitBpm':
+      return t('common.bpmValue', { bpm: value });
+    case 'adaptiveOffsetBpm':
+    case 'activityMarginBpm':
+      return t('settings.addedValue', { value: t('common.bpmValue', { bpm: value }) });
+    case 'delaySec':
+      return t('common.seconds', { count: value });
+    case 'activityExtraDelaySec':
+      return t('settings.addedValue', { value: t('common.seconds', { count: value }) });
+    case 'nudgeIntervalSec':
+      return formatSeconds(value);
+    case 'snoozeMin':
+    case 'dailyBudgetMin':
+      return formatMinutes(value);
+    case 'nudgesBeforeAlarm':
+      return String(value);
+  }
+}
+
+export function describeSettingsSync(
+  state: Pick<PhoneState, 'connectionStatus' | 'hasPendingSettings'>,
+  { t }: Localizer,
+): string {
+  if (state.connectionStatus !== 'connected') {
+    return t(`app.connection.${state.connectionStatus}.title`);
+  }
+  return t(state.hasPendingSettings ? 'settings.sync.sending' : 'settings.sync.current');
+}
+
+/** States the limit that following the resting rate gives, or would give if it were turned on. */
+export function describeAdaptiveLimit(
+  settings: Pick<Settings, 'adaptiveLimit' | 'adaptiveOffsetBpm' | 'limitBpm'>,
+  restingBpm: number | null,
+  { t }: Localizer,
+): string {
+  const { adaptiveLimit, adaptiveOffsetBpm, limitBpm } = settings;
+  if (restingBpm === null) {
+    return adaptiveLimit
+      ? t('settings.adaptive.fallback', { limitBpm })
+      : t('settings.adaptive.unknown');
+  }
+  return t(adaptiveLimit ? 'settings.adaptive.active' : 'settings.adaptive.preview', {
+    restingBpm,
+    offsetBpm: adaptiveOffsetBpm,
+    limitBpm: getAdaptiveLimit(restingBpm, adaptiveOffsetBpm),
+  });
+}
+
+export type EscalationSettings = Pick<
+  Settings,
+  'limitBpm' | 'delaySec' | 'nudgeIntervalSec' | 'nudgesBeforeAlarm'
+>;
+
+/** Describes the alerts of a rate that stays above the limit, timed from when it crosses. */
+export function presentEscalation(
+  { limitBpm, delaySec, nudgeIntervalSec, nudgesBeforeAlarm }: EscalationSettings,
+  { t, formatSeconds }: Localizer,
+) {
+  const firstNudgeTime = formatSeconds(delaySec);
+  return {
+    firstNudgeTime,
+    alarmTime: formatSeconds(delaySec + nudgesBeforeAlarm * nudgeIntervalSec),
+    summary: t('settings.escalation.summary', {
+      limitBpm,
+      delay: firstNudgeTime,
+      count: nudgesBeforeAlarm,
+      interval: formatSeconds(nudgeIntervalSec),
+    }),
+  };
+}
+
+/** Names `mode` with its longest time without a reading and its battery trade-off. */
+export function presentSamplingMode(mode: SamplingMode, { t, formatSeconds }: Localizer) {
+  const longestWaitSec = (WINDOW_PERIOD_MS[mode] - WINDOW_DURATION_MS) / MS_PER_SEC;
+  return {
+    title: t(`settings.sampling.${mode}.title`),
+    subtitle: t('settings.sampling.subtitle', {
+      wait: formatSeconds(longestWaitSec),
+      battery: t(`settings.sampling.${mode}.battery`),
+    }),
+  };
+}

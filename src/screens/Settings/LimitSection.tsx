@@ -1,0 +1,37 @@
+import { SliderRow } from '~/components/controls/SliderRow';
+import { SwitchRow } from '~/components/controls/SwitchRow';
+import { ListSection } from '~/components/lists/ListSection';
+import { describeAdaptiveLimit } from '~/features/settings/presentation';
+import { useNumericSetting } from '~/features/settings/useNumericSetting';
+import { useRestingBpm } from '~/features/settings/useRestingBpm';
+import { useLocalizer } from '~/hooks/useLocalizer';
+import { usePhoneRuntime, usePhoneState } from '~/state/phoneContext';
+
+export function LimitSection() {
+  const localizer = useLocalizer();
+  const { t } = localizer;
+  const { updateSettings } = usePhoneRuntime();
+  const adaptiveLimit = usePhoneState((state) => state.settings.adaptiveLimit);
+  const limit = useNumericSetting('limitBpm');
+  const offset = useNumericSetting('adaptiveOffsetBpm');
+  const restingBpm = useRestingBpm();
+  const hasRestingRate = restingBpm !== null;
+  const draftSettings = { adaptiveLimit, adaptiveOffsetBpm: offset.value, limitBpm: limit.value };
+
+  return (
+    <ListSection title={t('settings.sections.limit')}>
+      <SliderRow
+        {...limit}
+        hint={adaptiveLimit && hasRestingRate ? t('settings.adaptive.fixedLimitHint') : undefined}
+      />
+      <SwitchRow
+        title={t('settings.adaptive.title')}
+        subtitle={describeAdaptiveLimit(draftSettings, restingBpm, localizer)}
+        value={adaptiveLimit}
+        onChange={(isOn) => updateSettings({ adaptiveLimit: isOn })}
+      />
+      {/* With a resting rate, the offset can be tuned before it takes effect. */}
+      {(adaptiveLimit || hasRestingRate) && <SliderRow {...offset} />}
+    </ListSection>
+  );
+}

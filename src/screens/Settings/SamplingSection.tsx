@@ -1,0 +1,26 @@
+import { RadioRow } from '~/components/controls/RadioRow';
+import { ListSection } from '~/components/lists/ListSection';
+import { SAMPLING_MODES } from '~/domain/settings';
+import { presentSamplingMode } from '~/features/settings/presentation';
+import { useLocalizer } from '~/hooks/useLocalizer';
+import { usePhoneRuntime, usePhoneState } from '~/state/phoneContext';
+
+export function SamplingSection() {
+  const localizer = useLocalizer();
+  const { t } = localizer;
+  const { updateSettings } = usePhoneRuntime();
+  const selectedMode = usePhoneState((state) => state.settings.samplingMode);
+
+  return (
+    <ListSection title={t('settings.sections.sampling')} note={t('settings.sampling.note')}>
+      {SAMPLING_MODES.map((samplingMode) => (
+        <RadioRow
+          key={samplingMode}
+          {...presentSamplingMode(samplingMode, localizer)}
+          isSelected={samplingMode === selectedMode}
+          onSelect={() => updateSettings({ samplingMode })}
+        />
+      ))}
+    </ListSection>
+  );
+}
