@@ -1,9 +1,10 @@
-import type * as ExpoCrypto from 'expo-crypto';
 import type { TokenHasher } from './tipBilling';
 
-export function createTokenHasher(
-  crypto: Pick<typeof ExpoCrypto, 'digestStringAsync' | 'CryptoDigestAlgorithm'>,
-): TokenHasher {
+/** `crypto` is the `expo-crypto` module. */
+export function createTokenHasher<Algorithm>(crypto: {
+  CryptoDigestAlgorithm: { SHA256: Algorithm };
+  digestStringAsync: (algorithm: Algorithm, text: string) => Promise<string>;
+}): TokenHasher {
   return {
     hashToken: (token) => crypto.digestStringAsync(crypto.CryptoDigestAlgorithm.SHA256, token),
   };
