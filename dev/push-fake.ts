@@ -1,6 +1,6 @@
+import { randomLcg } from 'd3-random';
 import { createEmitter } from '~/services/platform/emitter';
 import type { ConnectionStatus, Device, DeviceLink } from '~/services/sync/pushChannel';
-import { createRandom } from './random';
 import { TIMER_PRIORITIES, type Timeline } from './timeline';
 
 export interface SentMessage {
@@ -32,7 +32,7 @@ const NO_FAULTS: LinkFaults = {
  * never within `send`. The same `seed` gives the same faults.
  */
 export function createFakeLink(timeline: Timeline, seed = 1) {
-  const getRandom = createRandom(seed);
+  const getRandom = randomLcg(seed);
   const sends = createEmitter<SentMessage>();
   const deliveries = createEmitter<SentMessage>();
   const statusChanges = createEmitter<ConnectionStatus>();

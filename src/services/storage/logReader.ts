@@ -10,6 +10,8 @@ export interface LogReader {
   loadDay: (date: LocalDate) => DayLog;
   /** Returns the monitored days from `firstDate` to `lastDate`, oldest first. Loads no reading. */
   loadOverviews: (firstDate: LocalDate, lastDate: LocalDate) => DayOverview[];
+  /** Returns whether `listDates` would be empty, at a cost that does not grow with history. */
+  isEmpty: () => boolean;
   /** Returns every date that has a record or a summary, oldest first. */
   listDates: () => LocalDate[];
   /** Yields the readings of `date` in small chunks, in the order in which they were made. */

@@ -91,9 +91,10 @@ export function createValueStore(deviceStorage: Storage, logger: Logger): ValueS
     rewriteStore: (storeId, shouldKeep, newValues = {}) =>
       attemptWrite(storeId, () => {
         const keptEntries = storage.listEntries(storeId).filter(([key]) => shouldKeep(key));
-        const newEntries = Object.entries(newValues).map(
-          ([key, value]): StoreEntry => [key, encodeValue(value)],
-        );
+        const newEntries = Object.entries(newValues).map(([key, value]): StoreEntry => [
+          key,
+          encodeValue(value),
+        ]);
         storage.rewriteStore(storeId, [...keptEntries, ...newEntries]);
       }),
     eraseStore: (storeId) => attemptWrite(storeId, () => storage.rewriteStore(storeId, [])),

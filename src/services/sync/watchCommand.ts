@@ -1,5 +1,9 @@
 import { z } from 'zod';
 import { PERMISSION_NAMES } from '~/domain/status';
+import { MS_PER_SEC } from '~/domain/time';
+
+/** After this time the phone reports a failure, and the watch no longer runs the command. */
+export const COMMAND_TIMEOUT_MS = 10 * MS_PER_SEC;
 
 export const watchCommandSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('snooze') }),

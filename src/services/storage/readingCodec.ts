@@ -1,0 +1,70 @@
+import { z } from 'zod';
+import type { Reading } from '~/domain/records';
+import type { ZonedTime } from '~/domain/time';
+import { ACCURACIES } from './recordSchemas';
+
+const RADIX = 36;
+
+/** The position of each base-36 field in a packed reading. */
+const FIELDS = {
+  offsetMs: { start: 0, length: 4 },
+  bpm: { start: 4, length: 2 },
+  effectiveLimit: { start: 6, length: 2 },
+  flags: { start: 8, length: 1 },
+};
+type FieldName = keyof typeof FIELDS;
+
+export const PACKED_READING_LENGTH = 9;
+
+const MAX_OFFSET_MS = RADIX ** FIELDS.offsetMs.length - 1;
+const CONTINUOUS_FLAG = 1;
+const ACTIVITY_FLAG = 2;
+const ACCURACY_SHIFT = 2;
+
+export const packedReadingsSchema = z
+  .string()
+  .regex(/^[0-9a-z]*$/)
+  .refine((packed) => packed.length % PACKED_READING_LENGTH === 0);
+
+function packField(name: FieldName, value: number): string {
+  return Math.round(value).toString(RADIX).padStart(FIELDS[name].length, '0');
+}
+
+function unpackField(packed: string, readingIndex: number, name: FieldName): number {
+  const start = readingIndex * PACKED_READING_LENGTH + FIELDS[name].start;
+  return parseInt(packed.slice(start, start + FIELDS[name].length), RADIX);
+}
+
+/** Returns whether the time of `reading` can be expressed as an offset from `base`. */
+export function canPackReading(reading: Reading, base: ZonedTime): boolean {
+  const offsetMs = reading.ts - base.ts;
+  return reading.utcOffsetMin === base.utcOffsetMin && offsetMs >= 0 && offsetMs <= MAX_OFFSET_MS;
+}
+
+export function packReading(reading: Reading, base: ZonedTime): string {
+  const flags =
+    (reading.continuous ? CONTINUOUS_FLAG : 0) |
+    (reading.activityActive ? ACTIVITY_FLAG : 0) |
+    (ACCURACIES.indexOf(reading.accuracy) << ACCURACY_SHIFT);
+  return (
+    packField('offsetMs', reading.ts - base.ts) +
+    packField('bpm', reading.bpm) +
+    packField('effectiveLimit', reading.effectiveLimit) +
+    packField('flags', flags)
+  );
+}
+
+export function unpackReadings(packed: string, base: ZonedTime): Reading[] {
+  return Array.from({ length: packed.length / PACKED_READING_LENGTH }, (_, index) => {
+    const flags = unpackField(packed, index, 'flags');
+    return {
+      ts: base.ts + unpackField(packed, index, 'offsetMs'),
+      utcOffsetMin: base.utcOffsetMin,
+      bpm: unpackField(packed, index, 'bpm'),
+      accuracy: ACCURACIES[flags >> ACCURACY_SHIFT] ?? 'low',
+      continuous: (flags & CONTINUOUS_FLAG) !== 0,
+      activityActive: (flags & ACTIVITY_FLAG) !== 0,
+      effectiveLimit: unpackField(packed, index, 'effectiveLimit'),
+    };
+  });
+}

@@ -1,0 +1,116 @@
+import { z } from 'zod';
+import { containsScope } from '~/domain/logScope';
+import type { LogScope } from '~/domain/records';
+import type { LogCursor } from '../storage/logReader';
+import { scopeSchema } from '../storage/recordSchemas';
+import { APP_STORE_ID } from '../storage/valueStore';
+import type { ClockStamp, PhoneMessage } from './messages';
+import { createRetryTimer } from './retryTimer';
+import type { SyncContext } from './syncContext';
+
+const QUEUE_KEY = 'deletions';
+
+const deletionSchema = z.object({
+  id: z.string(),
+  scope: scopeSchema,
+  requestedAt: z.object({ ts: z.number(), monotonicMs: z.number() }),
+});
+type Deletion = z.infer<typeof deletionSchema>;
+
+const queueSchema = z.object({
+  logId: z.string(),
+  /** The deletions that the watch has not confirmed, oldest first. */
+  pending: z.array(deletionSchema),
+  /** The scopes that the phone has yet to erase from its own log. */
+  unerasedScopes: z.array(scopeSchema),
+});
+type Queue = z.infer<typeof queueSchema>;
+
+interface DeletionTarget {
+  getCursor: () => LogCursor;
+  eraseScope: (scope: LogScope) => boolean;
+}
+
+/** Stores each deletion before acting on it, so that both devices finish it after any failure. */
+export function createDeletionQueue(context: SyncContext<PhoneMessage>, target: DeletionTarget) {
+  const { clock, idGenerator, valueStore, sendMessage } = context;
+  const restored = valueStore.readValue(APP_STORE_ID, QUEUE_KEY, queueSchema);
+  let queue = restored ?? { logId: idGenerator.createUuid(), pending: [], unerasedScopes: [] };
+  const timer = createRetryTimer(context, () => {
+    const [next] = queue.pending;
+    if (next) sendMessage({ topic: 'clock:request', id: next.id });
+  });
+
+  function saveQueue(nextQueue: Queue): boolean {
+    if (!valueStore.writeValue(APP_STORE_ID, QUEUE_KEY, nextQueue)) return false;
+    queue = nextQueue;
+    return true;
+  }
+
+  function eraseScopes(): boolean {
+    return (
+      queue.unerasedScopes.length === 0 ||
+      (queue.unerasedScopes.every(target.eraseScope) && saveQueue({ ...queue, unerasedScopes: [] }))
+    );
+  }
+
+  function restartSending(): void {
+    if (queue.pending.length > 0) timer.startSending();
+    else timer.stopSending();
+  }
+
+  /** A reboot resets the monotonic clock. The larger age is the one that spares later records. */
+  function getAgeMs(deletion: Deletion): number {
+    const now = clock.getNow();
+    const { ts, monotonicMs } = deletion.requestedAt;
+    const ageMs = now.monotonicMs >= monotonicMs ? now.monotonicMs - monotonicMs : now.monotonicMs;
+    return restored?.pending.includes(deletion) ? Math.max(ageMs, now.ts - ts) : ageMs;
+  }
+
+  function deleteLog(scope: LogScope): boolean {
+    const deletion = { id: idGenerator.createUuid(), scope, requestedAt: clock.getNow() };
+    const isQueued = saveQueue({
+      logId: deletion.id,
+      pending: [...queue.pending.filter((other) => !containsScope(scope, other.scope)), deletion],
+      unerasedScopes: [...queue.unerasedScopes, scope],
+    });
+    if (!isQueued) return false;
+    restartSending();
+    return eraseScopes();
+  }
+
+  function handleStamp(id: string, stamp: ClockStamp): void {
+    const [next] = queue.pending;
+    if (next?.id !== id) return;
+    const cursor = target.getCursor();
+    sendMessage({
+      topic: 'log:delete',
+      id,
+      scope: next.scope,
+      ageMs: getAgeMs(next),
+      stamp,
+      cursor,
+    });
+  }
+
+  function handleAck(id: string): void {
+    const [next, ...pending] = queue.pending;
+    if (next?.id === id && eraseScopes() && saveQueue({ ...queue, pending })) restartSending();
+  }
+
+  if (restored === undefined) saveQueue(queue);
+
+  return {
+    timer,
+    deleteLog,
+    eraseScopes,
+    restartSending,
+    handleStamp,
+    handleAck,
+    /**
+     * Returns null while a deletion is pending. The watch thus learns a new id only after it has
+     * applied the deletion, and a batch that carries the id holds no deleted record.
+     */
+    getLogId: () => (queue.pending.length > 0 ? null : queue.logId),
+  };
+}
