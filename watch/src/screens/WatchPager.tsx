@@ -12,9 +12,10 @@ import { QuickSettingsScreen } from './QuickSettings/QuickSettingsScreen';
 /** The Live page is leftmost, where the system's swipe to the right closes the app. */
 const PAGES = [LiveScreen, DayLogScreen, QuickSettingsScreen];
 const LIVE_PAGE_INDEX = 0;
+const LIVE_PAGE_POSITION = { x: 0, animated: false };
 
 export function WatchPager() {
-  const { setLivePageSelected } = useWatchRuntime();
+  const { services, setLivePageSelected } = useWatchRuntime();
   const diameter = useDiameter();
   const scrollViewRef = useRef<ScrollView>(null);
   const [selectedIndex, setSelectedIndex] = useState(LIVE_PAGE_INDEX);
@@ -24,8 +25,17 @@ export function WatchPager() {
   if (isLockedToLivePage && !isLivePageSelected) setSelectedIndex(LIVE_PAGE_INDEX);
 
   useEffect(() => {
-    if (isLockedToLivePage) scrollViewRef.current?.scrollTo({ x: 0, animated: false });
+    if (isLockedToLivePage) scrollViewRef.current?.scrollTo(LIVE_PAGE_POSITION);
   }, [isLockedToLivePage]);
+
+  useEffect(
+    () =>
+      services.display.onRelaunch(() => {
+        setSelectedIndex(LIVE_PAGE_INDEX);
+        scrollViewRef.current?.scrollTo(LIVE_PAGE_POSITION);
+      }),
+    [services],
+  );
 
   useEffect(() => {
     if (!isLivePageSelected) return;
