@@ -2,7 +2,6 @@ import { useMemo, useState } from 'react';
 import { Banner } from '~/components/cards/Banner';
 import { Button } from '~/components/controls/Button';
 import { LogScopePicker } from '~/components/events/LogScopePicker';
-import { NoteRow } from '~/components/events/NoteRow';
 import { AppText } from '~/components/primitives/AppText';
 import type { LogScope } from '~/domain/records';
 import type { LocalDate } from '~/domain/time';
@@ -10,6 +9,7 @@ import { listDeleteNotes } from '~/features/deleteLog/presentation';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { usePhoneRuntime, usePhoneState } from '~/state/phoneContext';
 import { useLogHistory } from '~/state/useLogHistory';
+import { NoteRow } from './NoteRow';
 
 interface DeleteConfirmationProps {
   date: LocalDate;
