@@ -1,3 +1,19 @@
+import { APP_STORE_ID } from '~/services/storage/valueStore';
 import type { Scenario } from './scenario';
 
-export const appScenarios: Scenario[] = [];
+export const appScenarios: Scenario[] = [
+  {
+    name: 'app-unreadable-data',
+    surface: 'phone',
+    setUp: ({ phone }) => {
+      phone.services.storage.openStore(APP_STORE_ID).setString('settings', '{');
+      phone.restartApp();
+    },
+  },
+  {
+    name: 'app-write-failed',
+    surface: 'phone',
+    setUp: ({ phone }) => phone.services.storage.setWritesFailing(true),
+    presses: ['Settings', 'Decrease Heart rate limit'],
+  },
+];
