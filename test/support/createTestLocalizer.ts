@@ -4,5 +4,6 @@ export function createTestLocalizer({ languageTag = 'en-GB', uses24HourClock = t
   return createLocalizer({
     getLanguageTag: () => languageTag,
     uses24HourClock: () => uses24HourClock,
+    getFirstWeekday: () => 1,
   });
 }

@@ -1,0 +1,39 @@
+import { DEFAULT_SETTINGS, settingsSchema } from '~/domain/settings';
+
+const NUMERIC_CASES = [
+  ['limitBpm', 100, 40, 200],
+  ['delaySec', 10, 3, 120],
+  ['nudgeIntervalSec', 60, 15, 600],
+  ['nudgesBeforeAlarm', 3, 1, 10],
+  ['snoozeMin', 10, 1, 60],
+  ['dailyBudgetMin', 30, 0, 600],
+  ['adaptiveOffsetBpm', 15, 5, 60],
+  ['activityMarginBpm', 10, 0, 30],
+  ['activityExtraDelaySec', 20, 0, 120],
+];
+
+describe.each(NUMERIC_CASES)('%s', (name, defaultValue, min, max) => {
+  const isAccepted = (value) => settingsSchema.safeParse({ [name]: value }).success;
+
+  it(`defaults to ${defaultValue}`, () => {
+    expect(DEFAULT_SETTINGS[name]).toBe(defaultValue);
+  });
+
+  it(`accepts the integers from ${min} to ${max} only`, () => {
+    expect([min - 1, min, min + 0.5, max, max + 1].filter(isAccepted)).toEqual([min, max]);
+  });
+});
+
+describe('the other settings', () => {
+  it('default to Balanced and vibration, with every toggle off', () => {
+    expect(DEFAULT_SETTINGS).toMatchObject({
+      samplingMode: 'balanced',
+      nudgeOutput: 'vibrate',
+      alarmOutput: 'vibrate',
+      adaptiveLimit: false,
+      activityAware: false,
+      healthSync: false,
+      disclaimerAcceptedAt: null,
+    });
+  });
+});
