@@ -20,7 +20,11 @@ export function createFakePlatform(timeline: Timeline, timeZone?: TimeZone) {
     scheduler: createFakeScheduler(timeline, clock),
     idGenerator: { createUuid: (): string => crypto.randomUUID() },
     logger: createFakeLogger(),
-    localeSource: { getLanguageTag: () => 'en-GB', uses24HourClock: () => true },
+    localeSource: {
+      getLanguageTag: () => 'en-GB',
+      uses24HourClock: () => true,
+      getFirstWeekday: () => 1,
+    },
     storage: createFakeStorage(),
   };
 }

@@ -7,6 +7,7 @@ import { createFakeTipBilling, createFakeTokenHasher } from '../test/tip-fake';
 import type { TimeZone } from './clock-fake';
 import { createFakeExportFiles } from './export-fake';
 import { createFakeHealthStore } from './health-fake';
+import { createFakeLinkSource } from './link-source-fake';
 import { createFakePlatform } from './platform-fake';
 import { createFakeRemoteLauncher } from './remote-launcher-fake';
 import type { Timeline } from './timeline';
@@ -52,6 +53,7 @@ export function createSimulatedPhone(timeline: Timeline, link: DeviceLink, timeZ
 
   const phone = {
     services,
+    linkSource: createFakeLinkSource(),
     runtime: createPhoneRuntime(services),
     /** Replaces `runtime` with a new one on the same storage. */
     restartApp: () => {

@@ -5,7 +5,7 @@ interface Timer {
 }
 
 /** The order of timers that are due at the same time. A reading precedes a deadline. */
-export const TIMER_PRIORITIES = { wrist: 0, sensor: 1, link: 2, deadline: 3 };
+export const TIMER_PRIORITIES = { wrist: 0, sensor: 1, steps: 2, link: 3, deadline: 4 };
 
 /** Simulated time, shared by both devices. It moves only when it is advanced. */
 export function createTimeline(startTs: number) {

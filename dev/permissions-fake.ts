@@ -1,0 +1,30 @@
+import type { PermissionName, PermissionStatus, WatchPermissions } from '~/domain/status';
+
+/** `Permissions` that start as granted. A request grants, unless `setRequestOutcome` says otherwise. */
+export function createFakePermissions() {
+  let statuses: WatchPermissions = {
+    heartRate: 'granted',
+    notifications: 'granted',
+    backgroundHeartRate: 'granted',
+    exactAlarms: 'granted',
+    steps: 'granted',
+  };
+  let requestOutcome: PermissionStatus = 'granted';
+
+  function setStatuses(changes: Partial<WatchPermissions>): void {
+    statuses = { ...statuses, ...changes };
+  }
+
+  return {
+    getStatuses: () => statuses,
+    requestPermission: (name: PermissionName) => {
+      setStatuses({ [name]: requestOutcome });
+      return Promise.resolve();
+    },
+    /** Android sends no event for a change. The runtime sees it at its next deadline or screen change. */
+    setStatuses,
+    setRequestOutcome: (outcome: PermissionStatus) => {
+      requestOutcome = outcome;
+    },
+  };
+}
