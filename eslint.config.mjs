@@ -14,6 +14,7 @@ const SHARED_WITH_WATCH = [
   'services/storage',
   'services/sync',
   'services/platform',
+  'features/charts',
   'features/monitor',
   'features/log',
   'components/primitives',

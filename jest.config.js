@@ -24,6 +24,7 @@ module.exports = {
       ...sharedConfig,
       displayName: 'ui',
       testMatch: ['**/*.spec.tsx'],
+      fakeTimers: { enableGlobally: true },
       preset: 'jest-expo/android',
       resolver: 'react-native-worklets/jest/resolver',
       setupFilesAfterEnv: ['<rootDir>/test/support/setupUi.ts'],

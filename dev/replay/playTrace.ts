@@ -1,0 +1,25 @@
+import type { SimulatedWatch } from '../simulatedWatch';
+import { TIMER_PRIORITIES } from '../timeline';
+import { getRowEndTs, type TraceRow } from './trace';
+
+/** Moves the simulated wrist through `rows`, and leaves the timeline at the last one. */
+export function playTrace({ timeline, services }: SimulatedWatch, rows: readonly TraceRow[]): void {
+  const { sensors } = services;
+
+  function runAt(ts: number, priority: number, callback: () => void): void {
+    timeline.setTimer(ts - timeline.getTs(), priority, callback);
+  }
+
+  rows.forEach((row, index) => {
+    runAt(row.ts, TIMER_PRIORITIES.wrist, () => sensors.setWrist({ bpm: row.bpm, isWorn: true }));
+    if (row.stepCount > 0)
+      runAt(row.ts, TIMER_PRIORITIES.steps, () => sensors.reportSteps(row.stepCount));
+    timeline.advanceTo(row.ts);
+
+    const nextRow = rows[index + 1];
+    const endTs = getRowEndTs(row, nextRow);
+    if (nextRow && endTs < nextRow.ts) {
+      runAt(endTs, TIMER_PRIORITIES.wrist, () => sensors.setWrist({ isWorn: false }));
+    }
+  });
+}
