@@ -1,19 +1,14 @@
 import { createStore } from 'zustand/vanilla';
 import type { WidgetContent, WidgetSnapshot } from '~/services/widget/homeWidget';
 
-interface FakeWidgetState {
-  snapshot: WidgetSnapshot | null;
-  updateCount: number;
-}
-
 /** A `HomeWidget` that keeps the latest snapshot in a store. */
 export function createFakeHomeWidget() {
-  const store = createStore<FakeWidgetState>(() => ({ snapshot: null, updateCount: 0 }));
+  const store = createStore<{ snapshot: WidgetSnapshot | null }>(() => ({ snapshot: null }));
 
   return {
     store,
     showSnapshot: (snapshot: WidgetSnapshot): Promise<void> => {
-      store.setState(({ updateCount }) => ({ snapshot, updateCount: updateCount + 1 }));
+      store.setState({ snapshot });
       return Promise.resolve();
     },
     /** Returns what the home screen shows at `ts`, in epoch milliseconds. */

@@ -3,7 +3,7 @@ import type { LocaleSource } from './localeSource';
 
 const MONDAY = 2;
 
-export type LocalizationLibrary = Pick<typeof Localization, 'getLocales' | 'getCalendars'>;
+type LocalizationLibrary = Pick<typeof Localization, 'getLocales' | 'getCalendars'>;
 
 export function createLocaleSource(localization: LocalizationLibrary): LocaleSource {
   return {

@@ -1,6 +1,6 @@
 import type { Logger } from './logger';
 
-export type LogOutput = Record<'warn' | 'error', (...values: unknown[]) => void>;
+type LogOutput = Record<'warn' | 'error', (...values: unknown[]) => void>;
 
 /** `output` is the global `console`, which React Native writes to logcat. */
 export function createLogger(output: LogOutput): Logger {
