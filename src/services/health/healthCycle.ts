@@ -25,11 +25,12 @@ export async function writePendingReadings(
   initialProgress: HealthProgress,
   { log, healthStore, clock, logger, commitProgress }: CycleDependencies,
 ): Promise<HealthFailure | null> {
+  // Read once, so that readings which arrive during the cycle wait for the next.
+  const nowTs = clock.getNow().ts;
   let progress = initialProgress;
   let maxRecordCount = MAX_BATCH_SIZE;
 
   for (let batchIndex = 0; batchIndex < MAX_BATCHES_PER_CYCLE; batchIndex += 1) {
-    const nowTs = clock.getNow().ts;
     const batch = loadHealthBatch(log, { ...progress, nowTs, maxRecordCount });
     if (batch === null) break;
 
