@@ -1,0 +1,17 @@
+import 'tsx/cjs';
+import type { ConfigContext, ExpoConfig } from 'expo/config';
+import { withPlugins } from 'expo/config-plugins';
+import { createBaseConfig } from '../plugins/baseConfig';
+import { withoutBackup } from '../plugins/withoutBackup';
+import { withoutReleaseInternet } from '../plugins/withoutReleaseInternet';
+import { withReleaseSigning } from '../plugins/withReleaseSigning';
+import { withWearOs } from './plugins/withWearOs';
+
+export default function createConfig({ config }: ConfigContext): ExpoConfig {
+  return withPlugins({ ...config, ...createBaseConfig('watch') }, [
+    [withWearOs, { splashImage: '../assets/images/splash-watch.png' }],
+    withoutBackup,
+    withoutReleaseInternet,
+    withReleaseSigning,
+  ]);
+}
