@@ -29,15 +29,15 @@ const NO_FAULTS: LinkFaults = {
 
 /**
  * Creates both ends of a connected link in memory. A message arrives when `timeline` advances,
- * never within `send`. The same `seed` gives the same faults.
+ * never within `send`. Its faults are pseudo-random, and the same in every run.
  */
-export function createFakeLink(timeline: Timeline, seed = 1) {
-  const getRandom = randomLcg(seed);
+export function createFakeLink(timeline: Timeline) {
   const sends = createEmitter<SentMessage>();
   const deliveries = createEmitter<SentMessage>();
   const statusChanges = createEmitter<ConnectionStatus>();
   let status: ConnectionStatus = 'connected';
   let faults = NO_FAULTS;
+  let getRandom = randomLcg(0);
 
   // While the status is `checking`, the devices are in range but do not know it yet.
   const isInRange = () => status === 'connected' || status === 'checking';
@@ -84,6 +84,9 @@ export function createFakeLink(timeline: Timeline, seed = 1) {
     /** Replaces the faults; `{}` removes them all. */
     setFaults: (nextFaults: Partial<LinkFaults>) => {
       faults = { ...NO_FAULTS, ...nextFaults };
+    },
+    setSeed: (seed: number) => {
+      getRandom = randomLcg(seed);
     },
     /** Delivers `message` at once, as a late copy or a faulty sender would. */
     deliverMessage: deliveries.emit,

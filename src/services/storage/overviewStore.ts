@@ -22,8 +22,8 @@ const getMedianKey = (date: LocalDate) => `${date}/median`;
 
 /** Keeps what Trends shows in one store per week, apart from the readings. */
 export function createOverviewStore(valueStore: ValueStore) {
-  /** Spares each new episode the reading of 30 days. */
-  const recoveryTimesByDate = new Map<LocalDate, number[]>();
+  /** A cache, so that the median after a new episode does not read 30 days again. */
+  const episodesByDate = new Map<LocalDate, Stored<RecoveryEpisode>[]>();
 
   const readSummary = (partition: Partition) =>
     valueStore.readValue(
@@ -59,18 +59,17 @@ export function createOverviewStore(valueStore: ValueStore) {
     });
   }
 
-  function listRecoveryTimes(date: LocalDate): number[] {
-    if (recoveryTimesByDate.size > MAX_CACHED_DAY_COUNT) recoveryTimesByDate.clear();
-    const times =
-      recoveryTimesByDate.get(date) ?? readEpisodes(date).map((episode) => episode.peakRecoverySec);
-    recoveryTimesByDate.set(date, times);
-    return times;
+  function getEpisodes(date: LocalDate): Stored<RecoveryEpisode>[] {
+    if (episodesByDate.size > MAX_CACHED_DAY_COUNT) episodesByDate.clear();
+    const episodes = episodesByDate.get(date) ?? readEpisodes(date);
+    episodesByDate.set(date, episodes);
+    return episodes;
   }
 
   function writeMedian(date: LocalDate): boolean {
     const dates = listDatesBetween(addDays(date, 1 - MEDIAN_DAY_COUNT), date);
-    const medianSec = median(dates.flatMap(listRecoveryTimes)) ?? null;
-    return valueStore.writeValue(getStoreId(date), getMedianKey(date), medianSec);
+    const medianSec = median(dates.flatMap(getEpisodes), (episode) => episode.peakRecoverySec);
+    return valueStore.writeValue(getStoreId(date), getMedianKey(date), medianSec ?? null);
   }
 
   /** Recomputes each median that depends on the episodes from `firstDate` to `lastDate`. */
@@ -82,14 +81,11 @@ export function createOverviewStore(valueStore: ValueStore) {
 
   /** An episode replaces a stored one with the same id. */
   function addEpisodes(date: LocalDate, episodes: Stored<RecoveryEpisode>[]): boolean {
-    const others = readEpisodes(date).filter((other) =>
-      episodes.every(({ id }) => id !== other.id),
-    );
-    recoveryTimesByDate.delete(date);
-    return (
-      valueStore.writeValue(getStoreId(date), getEpisodesKey(date), [...others, ...episodes]) &&
-      updateMedians(date, date)
-    );
+    const others = getEpisodes(date).filter((other) => episodes.every(({ id }) => id !== other.id));
+    const dayEpisodes = [...others, ...episodes];
+    if (!valueStore.writeValue(getStoreId(date), getEpisodesKey(date), dayEpisodes)) return false;
+    episodesByDate.set(date, dayEpisodes);
+    return updateMedians(date, date);
   }
 
   /** Leaves no trace of the date's previous summary and episodes. */
@@ -99,7 +95,7 @@ export function createOverviewStore(valueStore: ValueStore) {
     episodes: Stored<RecoveryEpisode>[],
   ): boolean {
     const { date } = partition;
-    recoveryTimesByDate.delete(date);
+    episodesByDate.delete(date);
     return (
       valueStore.rewriteStore(getStoreId(date), (key) => !key.includes(date), {
         ...(summary && { [getSummaryKey(partition)]: summary }),
@@ -111,7 +107,7 @@ export function createOverviewStore(valueStore: ValueStore) {
   function eraseDates(dates: Iterable<LocalDate>): boolean {
     const [firstDate, lastDate] = extent(dates);
     if (firstDate === undefined) return true;
-    recoveryTimesByDate.clear();
+    episodesByDate.clear();
     return (
       [...group(dates, getStoreId)].every(([storeId, weekDates]) =>
         valueStore.rewriteStore(storeId, (key) => !weekDates.some((date) => key.includes(date))),

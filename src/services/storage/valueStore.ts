@@ -19,8 +19,6 @@ export interface ValueStore {
   /** Returns undefined for a missing value, and for an unreadable one, which moves to another key. */
   readValue: <T>(storeId: string, key: string, schema: z.ZodType<T>) => T | undefined;
   writeValue: (storeId: string, key: string, value: unknown) => boolean;
-  /** The value stays in the store's file until `rewriteStore` or `eraseStore`. */
-  removeValue: (storeId: string, key: string) => boolean;
   /** Omits the keys under which unreadable values are kept. */
   listKeys: (storeId: string) => string[];
   /**
@@ -84,8 +82,6 @@ export function createValueStore(deviceStorage: Storage, logger: Logger): ValueS
         quarantineIfUnreadable(storeId, key);
         storage.openStore(storeId).setString(key, encodeValue(value));
       }),
-    removeValue: (storeId, key) =>
-      attemptWrite(storeId, () => storage.findStore(storeId)?.removeKey(key)),
     listKeys: (storeId) =>
       storage.listKeys(storeId).filter((key) => !key.startsWith(UNREADABLE_KEY_PREFIX)),
     rewriteStore: (storeId, shouldKeep, newValues = {}) =>

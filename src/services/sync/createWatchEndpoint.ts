@@ -1,4 +1,5 @@
 import { getEarliestDeadline } from '~/domain/deadline';
+import type { LogScope } from '~/domain/records';
 import { createEmitter } from '../platform/emitter';
 import type { PlatformServices } from '../platform/platformServices';
 import { createLogWriter } from '../storage/logWriter';
@@ -30,7 +31,7 @@ export function createWatchEndpoint(
   const sessionId = services.idGenerator.createUuid();
   const remoteChanges = createEmitter();
   const commands = createEmitter<WatchCommand>();
-  const deletions = createEmitter();
+  const deletions = createEmitter<LogScope>();
   let report: StatusReport | undefined;
 
   const log = createRecordLog(valueStore);
@@ -69,7 +70,7 @@ export function createWatchEndpoint(
         requestReceiver.handleRequest(message, (maxAgeMs) => {
           const isApplied = eraser.applyDeletion(message, maxAgeMs);
           // A deletion that failed halfway has changed the log too.
-          deletions.emit();
+          deletions.emit(message.scope);
           return isApplied;
         });
         break;

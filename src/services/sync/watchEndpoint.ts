@@ -1,4 +1,4 @@
-import type { DailySummary, LogRecords, MonitorEvent, Stored } from '~/domain/records';
+import type { DailySummary, LogRecords, LogScope, MonitorEvent, Stored } from '~/domain/records';
 import type { Settings } from '~/domain/settings';
 import type { WatchStatus } from '~/domain/status';
 import type { Subscribe } from '../platform/emitter';
@@ -16,7 +16,7 @@ export interface WatchEndpoint {
   /** Returns the latest request, from either device, to start or stop monitoring. */
   isRunning: () => boolean;
   setRunning: (running: boolean) => void;
-  /** Sends `status` unless it equals the previous one. */
+  /** Sends `status` unless it is the same object as the previous one. */
   publishStatus: (status: WatchStatus) => void;
   /** Stores `records` without sending them. Returns their events with ids. */
   saveRecords: (records: LogRecords) => Stored<MonitorEvent>[];
@@ -33,6 +33,6 @@ export interface WatchEndpoint {
   onRemoteChange: Subscribe;
   onCommand: Subscribe<WatchCommand>;
   /** Fires after a deletion that the phone requested has been applied. */
-  onLogDelete: Subscribe;
+  onLogDelete: Subscribe<LogScope>;
   dispose: () => void;
 }

@@ -48,12 +48,12 @@ export function createWatchLogEraser(
     return log.eraseThrough(installId, [...new Set(dates)], throughSeq);
   }
 
-  /** Returns each date with the range of its last segment, most recently written first. */
+  /** Returns each date with the sequence numbers that its segments span, most recently written first. */
   function listRecordedDays() {
     const days = new Map<LocalDate, { date: LocalDate; firstSeq: number; endSeq: number }>();
     let endSeq = log.getEndSeq(installId);
     for (const { date, firstSeq } of log.listSegments().reverse()) {
-      if (!days.has(date)) days.set(date, { date, firstSeq, endSeq });
+      days.set(date, { date, firstSeq, endSeq: days.get(date)?.endSeq ?? endSeq });
       endSeq = firstSeq;
     }
     return [...days.values()];
@@ -65,7 +65,7 @@ export function createWatchLogEraser(
     const now = clock.getNow();
     const expiredDays = listRecordedDays().filter(({ date, firstSeq, endSeq }, laterDayCount) => {
       if (date === getLocalDate(now)) return false;
-      if (endSeq > acknowledgedSeq) return laterDayCount > UNACKNOWLEDGED_RETENTION_DAY_COUNT;
+      if (endSeq > acknowledgedSeq) return laterDayCount >= UNACKNOWLEDGED_RETENTION_DAY_COUNT;
       const unshiftedNow = { ...now, ts: now.ts - clockShifts.getShiftSince(firstSeq) };
       return getDayDifference(date, getLocalDate(unshiftedNow)) > RETENTION_DAY_COUNT;
     });

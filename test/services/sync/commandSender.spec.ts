@@ -1,0 +1,59 @@
+import { createTestPair } from '../../support/createTestPair';
+import { holdMessages } from '../../support/sync/messageLog';
+
+function createNudgingPair() {
+  const pair = createTestPair({ limitBpm: 90 });
+  pair.watch.simulateHeartRate({ bpm: 95, durationSec: 12 });
+  return pair;
+}
+
+describe('a command', () => {
+  it('runs on the watch and is confirmed', async () => {
+    const { timeline, watch, phone } = createNudgingPair();
+
+    const result = phone.runtime.sendCommand({ type: 'snooze' });
+    timeline.advanceBy(0);
+
+    expect(await result).toBe(true);
+    expect(watch.getPhase()).toBe('snoozed');
+  });
+
+  it('fails while disconnected and is not queued', async () => {
+    const { timeline, link, watch, phone } = createNudgingPair();
+    link.setStatus('outOfRange');
+
+    const isConfirmed = await phone.runtime.sendCommand({ type: 'snooze' });
+    link.setStatus('connected');
+    timeline.advanceBy(1000);
+
+    expect(isConfirmed).toBe(false);
+    expect(watch.getPhase()).toBe('nudging');
+  });
+
+  it.each(['clock:request', 'clock:stamp', 'command:run'])(
+    'fails and does not run when %s arrives after the timeout',
+    async (topic) => {
+      const { timeline, link, watch, phone } = createNudgingPair();
+      const deliverMessages = holdMessages(link, topic);
+      const result = phone.runtime.sendCommand({ type: 'snooze' });
+      timeline.advanceBy(10_000);
+
+      deliverMessages();
+      timeline.advanceBy(0);
+
+      expect(await result).toBe(false);
+      expect(watch.getPhase()).toBe('nudging');
+    },
+  );
+
+  it('runs once when every message is duplicated', () => {
+    const { timeline, link, watch, phone } = createTestPair();
+    const requestPermission = jest.spyOn(watch.services.permissions, 'requestPermission');
+    link.setFaults({ duplicateRate: 1 });
+
+    void phone.runtime.sendCommand({ type: 'requestPermission', name: 'steps' });
+    timeline.advanceBy(0);
+
+    expect(requestPermission).toHaveBeenCalledTimes(1);
+  });
+});

@@ -1,0 +1,180 @@
+import { MS_PER_DAY, MS_PER_HOUR } from '~/domain/time';
+import { createTestPair } from '../../support/createTestPair';
+import { holdMessages, recordMessages } from '../../support/sync/messageLog';
+
+const createIdlePair = () => createTestPair({ limitBpm: 90 }, { isRunning: false });
+
+describe('settings', () => {
+  it('keeps the edits that both devices made while disconnected', () => {
+    const { timeline, link, watch, phone } = createIdlePair();
+    link.setStatus('outOfRange');
+    phone.runtime.updateSettings({ limitBpm: 85 });
+    watch.runtime.updateSettings({ snoozeMin: 20 });
+
+    link.setStatus('connected');
+    timeline.advanceBy(0);
+
+    expect(watch.getState().settings).toMatchObject({ limitBpm: 85, snoozeMin: 20 });
+    expect(phone.runtime.store.getState().settings).toMatchObject({ limitBpm: 85, snoozeMin: 20 });
+  });
+
+  it('gives a tie to the watch', () => {
+    const { timeline, watch, phone } = createIdlePair();
+
+    watch.runtime.updateSettings({ limitBpm: 80 });
+    phone.runtime.updateSettings({ limitBpm: 85 });
+    timeline.advanceBy(0);
+
+    expect(phone.runtime.store.getState().settings.limitBpm).toBe(80);
+  });
+
+  it('lets an edit replace one from a clock that is a day ahead', () => {
+    const { timeline, watch, phone } = createIdlePair();
+    watch.services.clock.shiftWallClock(MS_PER_DAY);
+    watch.runtime.updateSettings({ limitBpm: 80 });
+    timeline.advanceBy(1000);
+
+    phone.runtime.updateSettings({ limitBpm: 85 });
+    timeline.advanceBy(0);
+
+    expect(watch.getState().settings.limitBpm).toBe(85);
+  });
+
+  it('stops alerting at the old limit within 10 s although the first message is lost', () => {
+    const { link, watch, phone } = createTestPair({ limitBpm: 90 });
+    watch.simulateHeartRate({ bpm: 95, durationSec: 12 });
+    link.setFaults({ dropRate: 1 });
+    phone.runtime.updateSettings({ limitBpm: 100 });
+    link.setFaults({});
+
+    watch.simulateHeartRate({ bpm: 95, durationSec: 10 });
+
+    expect(watch.getPhase()).toBe('watching');
+  });
+
+  it('shows an offline edit as pending after a restart', () => {
+    const { link, phone } = createIdlePair();
+    link.setStatus('outOfRange');
+    phone.runtime.updateSettings({ limitBpm: 85 });
+
+    phone.restartApp();
+
+    expect(phone.runtime.store.getState().hasPendingSettings).toBe(true);
+  });
+
+  it('stores an edit made while storage was full once there is space', () => {
+    const { link, watch } = createTestPair();
+    link.setStatus('outOfRange');
+    watch.services.storage.setWritesFailing(true);
+    watch.runtime.updateSettings({ limitBpm: 85 });
+    watch.services.storage.setWritesFailing(false);
+
+    watch.simulateHeartRate({ bpm: 70, durationSec: 10 });
+    watch.restartApp();
+
+    expect(watch.getState().settings.limitBpm).toBe(85);
+  });
+
+  it('ignores an edit that is out of range', () => {
+    const { phone } = createIdlePair();
+
+    phone.runtime.updateSettings({ limitBpm: 500 });
+
+    expect(phone.runtime.store.getState().settings.limitBpm).toBe(90);
+    expect(phone.services.logger.messages).toEqual([expect.stringContaining('limitBpm')]);
+  });
+
+  it.each(['watch', 'phone'] as const)('survive a reinstall on the %s', (device) => {
+    const pair = createIdlePair();
+
+    pair[device].services.storage.clearStores();
+    pair[device].restartApp();
+    pair.timeline.advanceBy(0);
+
+    expect(pair[device].runtime.store.getState().settings.limitBpm).toBe(90);
+  });
+});
+
+describe('retries', () => {
+  it('double their delay up to 5 min', () => {
+    const { timeline, link, phone } = createIdlePair();
+    const startTs = timeline.getTs();
+    const sendTimesSec: number[] = [];
+    link.onSend(() => sendTimesSec.push((timeline.getTs() - startTs) / 1000));
+    link.setFaults({ rejectRate: 1 });
+
+    phone.runtime.updateSettings({ limitBpm: 85 });
+    timeline.advanceBy(1_000_000);
+
+    expect(sendTimesSec).toEqual([0, 3, 9, 21, 45, 93, 189, 381, 681, 981]);
+  });
+
+  it('stop while disconnected', () => {
+    const { timeline, link, phone } = createIdlePair();
+    phone.runtime.updateSettings({ limitBpm: 85 });
+    const messages = recordMessages(link);
+
+    link.setStatus('outOfRange');
+    timeline.advanceBy(MS_PER_HOUR);
+
+    expect(messages).toEqual([]);
+  });
+
+  it('run early when the phone app is opened', () => {
+    const { timeline, link, watch, phone } = createIdlePair();
+    link.setFaults({ dropRate: 1 });
+    phone.runtime.updateSettings({ limitBpm: 85 });
+    timeline.advanceBy(400_000);
+    link.setFaults({});
+
+    phone.runtime.refreshSync();
+    timeline.advanceBy(0);
+
+    expect(watch.getState().settings.limitBpm).toBe(85);
+  });
+});
+
+describe('state', () => {
+  it('confirms a start from the phone together with the resulting phase', () => {
+    const { timeline, phone } = createIdlePair();
+    const confirmedPhases = new Set<string | undefined>();
+    phone.runtime.store.subscribe(({ isRunningPending, watchStatus }) => {
+      if (!isRunningPending) confirmedPhases.add(watchStatus?.monitor.phase);
+    });
+
+    phone.runtime.setRunning(true);
+    timeline.advanceBy(0);
+
+    expect([...confirmedPhases]).toEqual(['watching']);
+  });
+
+  it.each([
+    ['in the same session', false],
+    ['from before a reboot', true],
+  ])('ignores a delayed status %s', (_name, isRebooted) => {
+    const { timeline, link, watch, phone } = createTestPair({ limitBpm: 90 });
+    const messages = recordMessages(link, 'state:update');
+    watch.simulateHeartRate({ bpm: 95, durationSec: 12 });
+    const delayedMessages = [...messages];
+    if (isRebooted) watch.reboot();
+    watch.runtime.stopMonitoring();
+    timeline.advanceBy(0);
+
+    delayedMessages.forEach((message) => link.deliverMessage(message));
+
+    expect(phone.runtime.store.getState().watchStatus?.monitor.phase).toBe('off');
+  });
+
+  it('keeps a stop pending until the watch confirms it', () => {
+    const { timeline, link, phone } = createTestPair();
+    holdMessages(link, 'state:update');
+
+    phone.runtime.setRunning(false);
+    timeline.advanceBy(60_000);
+
+    expect(phone.runtime.store.getState()).toMatchObject({
+      running: false,
+      isRunningPending: true,
+    });
+  });
+});
