@@ -1,5 +1,4 @@
 import { BUCKET_COUNT, BUCKET_DURATION_MS, getBucketIndex, type Bucket } from '~/domain/dayLog';
-import type { MonitorEvent } from '~/domain/records';
 import type { Localizer } from '~/i18n/localizer';
 import type { Readout } from '../charts/model';
 import { getSlotCenter, getSlotIndex } from '../charts/slots';

@@ -6,14 +6,17 @@ import { Ring } from '~/components/charts/Ring';
 import { AppText } from '~/components/primitives/AppText';
 import { MS_PER_SEC } from '~/domain/time';
 import { presentLiveReading, selectLiveReadingSource } from '~/features/today/liveReading';
+import { useLayoutWidth } from '~/hooks/useLayoutWidth';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { useNow } from '~/hooks/useNow';
 import { usePhoneRuntime, usePhoneState } from '~/state/phoneContext';
 import { spacing } from '~/theme/tokens';
 import { SnoozeButton } from './SnoozeButton';
 
-const RING_SIZE_DP = 132;
+const RING_SIZE_DP = 128;
 const RING_STROKE_DP = 11;
+/** The width that the text needs, as a multiple of the unit label, which grows with the text size. */
+const TEXT_WIDTH_FACTOR = 5.5;
 
 export function LiveReading() {
   const localizer = useLocalizer();
@@ -25,23 +28,38 @@ export function LiveReading() {
   const spokenBpm = view.reading ? [t('common.bpmValue', { bpm: view.reading.bpm })] : [];
   const spokenLabel = [view.label, ...spokenBpm, view.headline, ...view.details].join('. ');
 
+  const container = useLayoutWidth();
+  const unitLabel = useLayoutWidth();
+  const rowWidth = RING_SIZE_DP + spacing.md + unitLabel.width * TEXT_WIDTH_FACTOR;
+  const layout = container.width > 0 && container.width < rowWidth ? stackedStyles : rowStyles;
+
   return (
     <>
-      <View accessible aria-label={spokenLabel} style={styles.row}>
+      <View
+        accessible
+        aria-label={spokenLabel}
+        onLayout={container.onLayout}
+        style={layout.container}
+      >
         <Ring size={RING_SIZE_DP} strokeWidth={RING_STROKE_DP} {...view.ring}>
           <AppText variant="numeral" maxFontSizeMultiplier={1} style={styles.numeral}>
             {view.reading?.bpm ?? t('today.noValue')}
           </AppText>
-          <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.5}>
+          <AppText
+            variant="caption"
+            color="textMuted"
+            maxFontSizeMultiplier={1.5}
+            onLayout={unitLabel.onLayout}
+          >
             {t('common.bpm')}
           </AppText>
         </Ring>
-        <View style={styles.texts}>
+        <View style={layout.texts}>
           <StatusPill icon={view.icon} label={view.label} tone={view.tone} />
-          <AppText variant="headline" style={styles.headline}>
+          <AppText variant="headline" style={[styles.headline, layout.text]}>
             {view.headline}
           </AppText>
-          <AppText variant="secondary" color="textMuted">
+          <AppText variant="secondary" color="textMuted" style={layout.text}>
             {view.details.join('\n')}
           </AppText>
         </View>
@@ -52,8 +70,18 @@ export function LiveReading() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
   numeral: { letterSpacing: -2, marginBottom: -spacing.xxs },
-  texts: { flex: 1, alignItems: 'flex-start', gap: 2 },
-  headline: { paddingTop: 6 },
+  headline: { paddingTop: spacing.xs, paddingBottom: 2 },
+});
+
+const rowStyles = StyleSheet.create({
+  container: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1, alignItems: 'flex-start' },
+  text: { textAlign: 'auto' },
+});
+
+const stackedStyles = StyleSheet.create({
+  container: { alignItems: 'center' },
+  texts: { alignSelf: 'stretch', alignItems: 'center' },
+  text: { textAlign: 'center' },
 });
