@@ -1,32 +1,72 @@
-import { getTimeOfDayMs, MS_PER_DAY, MS_PER_SEC } from '~/domain/time';
+import { getLocalDate, getTimeOfDayMs, MS_PER_DAY, MS_PER_SEC } from '~/domain/time';
+import { createValueStore } from '~/services/storage/valueStore';
+import { createWatchEndpoint } from '~/services/sync/createWatchEndpoint';
+import { openDay } from '~watch/state/openDay';
 import { playTrace } from './replay/playTrace';
+import { runMonitor } from './replay/runMonitor';
 import { createSyntheticDay } from './replay/syntheticTrace';
+import type { TraceRow } from './replay/trace';
 import type { SimulatedWatch } from './simulatedWatch';
 
 /** A slower sensor than the default keeps the loading of many days short. */
-const REPORT_INTERVAL_MS = 10 * MS_PER_SEC;
+const SAMPLE_WRIST = { reportIntervalMs: 12 * MS_PER_SEC };
 
-/**
- * Monitors synthetic days from the current time to `endTs`, and yields after each day. The watch
- * must have its screen off, and is left monitoring a resting wearer.
- */
-export function* iterateSampleDays(watch: SimulatedWatch, endTs: number): Generator<void> {
+function getLastMidnightTs({ timeline, services }: SimulatedWatch): number {
+  return timeline.getTs() - getTimeOfDayMs(services.clock.getNow());
+}
+
+function createRestOfDay(watch: SimulatedWatch): TraceRow[] {
+  const midnightTs = getLastMidnightTs(watch);
+  const rows = createSyntheticDay(midnightTs, Math.round(midnightTs / MS_PER_DAY));
+  return rows.filter(({ ts }) => ts >= watch.timeline.getTs());
+}
+
+/** Past days go through the monitor, storage and sync, but skip the alerts, stores and surfaces. */
+function* iteratePastDays(watch: SimulatedWatch, endTs: number): Generator<void> {
   const { timeline, services } = watch;
-  const { bpm, reportIntervalMs } = services.sensors.getWrist();
-  services.sensors.setWrist({ reportIntervalMs: REPORT_INTERVAL_MS });
-  watch.runtime.startMonitoring();
+  watch.killProcess();
+  const endpoint = createWatchEndpoint(
+    services,
+    createValueStore(services.storage, services.logger),
+  );
 
-  const firstMidnightTs = timeline.getTs() - getTimeOfDayMs(services.clock.getNow());
-  for (let midnightTs = firstMidnightTs; midnightTs < endTs; midnightTs += MS_PER_DAY) {
-    const rows = createSyntheticDay(midnightTs, Math.round(midnightTs / MS_PER_DAY));
-    playTrace(
-      watch,
-      rows.filter(({ ts }) => ts >= timeline.getTs() && ts <= endTs),
-    );
+  while (getLastMidnightTs(watch) + MS_PER_DAY <= endTs) {
+    const now = services.clock.getNow();
+    const settings = endpoint.getSettings();
+    const [firstRow, ...otherRows] = createRestOfDay(watch);
+    if (firstRow) {
+      const { summary } = openDay(endpoint.log, getLocalDate(now), settings);
+      const options = { settings, summary, utcOffsetMin: now.utcOffsetMin, wrist: SAMPLE_WRIST };
+      const result = runMonitor([firstRow, ...otherRows], options);
+      result.recordsByInput.forEach(endpoint.saveRecords);
+      endpoint.saveSummary(result.summary);
+      endpoint.sendRecords();
+    }
+    timeline.advanceTo(getLastMidnightTs(watch) + MS_PER_DAY);
     yield;
   }
-  services.sensors.setWrist({ bpm, reportIntervalMs, isWorn: true });
-  timeline.advanceTo(endTs);
+  endpoint.dispose();
+  watch.restartApp();
+}
+
+/**
+ * Monitors synthetic days from the current time to `endTs`, and yields after each midnight. The
+ * watch must have its screen off. It is left monitoring a resting wearer, on a new `runtime`.
+ */
+export function* iterateSampleDays(watch: SimulatedWatch, endTs: number): Generator<void> {
+  const { sensors } = watch.services;
+  const restingWrist = sensors.getWrist();
+  watch.runtime.startMonitoring();
+  yield* iteratePastDays(watch, endTs);
+
+  sensors.setWrist(SAMPLE_WRIST);
+  playTrace(
+    watch.timeline,
+    sensors,
+    createRestOfDay(watch).filter(({ ts }) => ts <= endTs),
+  );
+  sensors.setWrist(restingWrist);
+  watch.timeline.advanceTo(endTs);
 }
 
 export function playSampleDays(watch: SimulatedWatch, endTs: number): void {

@@ -102,3 +102,5 @@ export function createFakeSensors(timeline: Timeline) {
     getStartCount: () => startCount,
   };
 }
+
+export type FakeSensors = ReturnType<typeof createFakeSensors>;

@@ -31,7 +31,14 @@ export async function startDevServer(): Promise<DevServer> {
   const port = await findFreePort();
   const url = `http://localhost:${port}`;
   const child = spawn('npm', ['run', 'dev', '--', '--port', String(port)], {
-    env: { ...process.env, NODE_ENV: 'development', CI: 'true', BROWSER: 'none' },
+    // Headless, Expo neither opens a browser nor downloads React Native DevTools.
+    env: {
+      ...process.env,
+      NODE_ENV: 'development',
+      CI: 'true',
+      BROWSER: 'none',
+      EXPO_UNSTABLE_HEADLESS: 'true',
+    },
     stdio: ['ignore', 'ignore', 'inherit'],
     // Its own process group, so that one signal also reaches Metro's workers.
     detached: true,

@@ -1,11 +1,13 @@
-import type { SimulatedWatch } from '../simulatedWatch';
-import { TIMER_PRIORITIES } from '../timeline';
+import type { FakeSensors } from '../sensors-fake';
+import { TIMER_PRIORITIES, type Timeline } from '../timeline';
 import { getRowEndTs, type TraceRow } from './trace';
 
 /** Moves the simulated wrist through `rows`, and leaves the timeline at the last one. */
-export function playTrace({ timeline, services }: SimulatedWatch, rows: readonly TraceRow[]): void {
-  const { sensors } = services;
-
+export function playTrace(
+  timeline: Timeline,
+  sensors: FakeSensors,
+  rows: readonly TraceRow[],
+): void {
   function runAt(ts: number, priority: number, callback: () => void): void {
     timeline.setTimer(ts - timeline.getTs(), priority, callback);
   }

@@ -28,7 +28,7 @@ export function replayTrace(
   if (warmUpMs !== undefined) sensors.setWrist({ warmUpMs });
   watch.runtime.updateSettings(settings);
   watch.runtime.startMonitoring();
-  playTrace(watch, trace);
+  playTrace(timeline, sensors, trace);
 
   // A reconnection brings the totals up to the last row and sends whatever the phone lacks.
   link.setStatus('outOfRange');
