@@ -56,10 +56,7 @@ export function advanceMonitor(
   settings: Settings,
 ): MonitorResult {
   const elapsed = applyElapsedTime(previous, input);
-  const summary = applySettingsToSummary(
-    input.type === 'logDelete' ? input.summary : elapsed.summary,
-    settings,
-  );
+  const summary = applySettingsToSummary(elapsed.summary, settings);
 
   const signal = advanceSignal(elapsed.signal, input, {
     isRunning: previous.sampling !== null,

@@ -24,10 +24,8 @@ function getClockShiftMs(previous: Instant, now: Instant): number {
 }
 
 /** Time counts only up to the signal's expiry, so a late deadline leaves a gap in the totals. */
-export function applyElapsedTime(
-  state: EngineState,
-  { now, nextSummary }: MonitorInput,
-): ElapsedTime {
+export function applyElapsedTime(state: EngineState, input: MonitorInput): ElapsedTime {
+  const { now, nextSummary } = input;
   const { signal, sampling, sensor, isAbove } = state;
   const expiryMs =
     sampling === null
@@ -39,7 +37,10 @@ export function applyElapsedTime(
   const sameDateMs = nextSummary
     ? Math.min(monitoredMs, getMsUntilMidnight(state.now))
     : monitoredMs;
-  const summary = addMonitoredTime(state.summary, sameDateMs, isAbove);
+  const summary =
+    input.type === 'logDelete'
+      ? input.summary
+      : addMonitoredTime(state.summary, sameDateMs, isAbove);
   return {
     signal: expireSignal(signal, expiryMs, now.monotonicMs),
     monitoredMs,

@@ -1,6 +1,7 @@
+import { isDateInScope } from '~/domain/logScope';
+import type { LogScope } from '~/domain/records';
 import type { Settings } from '~/domain/settings';
 import type { PermissionName } from '~/domain/status';
-import { getLocalDate } from '~/domain/time';
 import { createLocalizer } from '~/i18n/localizer';
 import { createValueStore } from '~/services/storage/valueStore';
 import { createWatchEndpoint } from '~/services/sync/createWatchEndpoint';
@@ -100,12 +101,12 @@ export function createWatchRuntime(services: WatchServices): WatchRuntime {
     }
   }
 
-  function handleLogDelete(): void {
-    const day = openDay(endpoint.log, getLocalDate(clock.getNow()), endpoint.getSettings());
-    const isTodayAffected =
-      day.summary.minutesMonitored < store.getState().summary.minutesMonitored;
-    store.setState({ buckets: day.buckets, events: day.events });
-    if (isTodayAffected) dispatchAction({ type: 'logDelete', summary: day.summary });
+  function handleLogDelete(scope: LogScope): void {
+    const { date } = store.getState().summary;
+    if (!isDateInScope(date, scope)) return;
+    const day = openDay(endpoint.log, date, endpoint.getSettings());
+    store.setState(day);
+    dispatchAction({ type: 'logDelete', summary: day.summary });
   }
 
   const subscriptions = [
