@@ -3,13 +3,15 @@ import type { TipOutcome } from '../../test/tip-fake';
 import type { HealthOutcome } from '../health-fake';
 import type { Scenario } from './scenario';
 
-const HEALTH_SECTION = { surface: 'phone', scrollToText: 'Health data' } as const;
-const SUPPORT_SECTION = { surface: 'phone', scrollToText: 'Support development' } as const;
-
 /** The user turns the toggle on, and the request ends with `outcome`. */
-function createRequestScenario(name: string, outcome: HealthOutcome): Scenario {
+function createRequestScenario(
+  name: string,
+  outcome: HealthOutcome,
+  scrollToText: string,
+): Scenario {
   return {
-    ...HEALTH_SECTION,
+    surface: 'phone',
+    scrollToText,
     name: `service-health-${name}`,
     setUp: ({ phone }) => phone.services.healthStore.setOutcome(outcome),
     presses: ['Settings', 'Save to Health Connect'],
@@ -17,9 +19,10 @@ function createRequestScenario(name: string, outcome: HealthOutcome): Scenario {
 }
 
 /** The toggle is on, and the first write ends with `outcome`. */
-function createWriteScenario(name: string, outcome: HealthOutcome): Scenario {
+function createWriteScenario(name: string, outcome: HealthOutcome, scrollToText: string): Scenario {
   return {
-    ...HEALTH_SECTION,
+    surface: 'phone',
+    scrollToText,
     name: `service-health-${name}`,
     async setUp({ phone, watch }) {
       await phone.runtime.healthSync.enableSync();
@@ -33,35 +36,46 @@ function createWriteScenario(name: string, outcome: HealthOutcome): Scenario {
   };
 }
 
-function createPurchaseScenario(name: string, outcome: TipOutcome): Scenario {
+function createPurchaseScenario(name: string, outcome: TipOutcome, scrollToText: string): Scenario {
   return {
-    ...SUPPORT_SECTION,
+    surface: 'phone',
+    scrollToText,
     name: `service-tips-${name}`,
     setUp: ({ phone }) => phone.services.tipBilling.setOutcome(outcome),
     presses: ['Settings', 'Medium tip, £4.99'],
   };
 }
 
-function createListingScenario(name: string, setUp?: Scenario['setUp']): Scenario {
-  return { ...SUPPORT_SECTION, name: `service-tips-${name}`, setUp, presses: ['Settings'] };
+function createListingScenario(
+  name: string,
+  scrollToText: string,
+  setUp?: Scenario['setUp'],
+): Scenario {
+  return {
+    surface: 'phone',
+    scrollToText,
+    name: `service-tips-${name}`,
+    setUp,
+    presses: ['Settings'],
+  };
 }
 
 export const serviceScenarios: Scenario[] = [
-  createRequestScenario('on', 'grant'),
-  createRequestScenario('refused', 'refuse'),
-  createRequestScenario('unavailable', 'unavailable'),
-  createRequestScenario('update-required', 'updateRequired'),
-  createWriteScenario('saved', 'grant'),
-  createWriteScenario('revoked', 'refuse'),
-  createWriteScenario('write-failing', 'fail'),
-  createListingScenario('choices'),
-  createListingScenario('loading', ({ phone }) => {
+  createRequestScenario('on', 'grant', 'Save to Health Connect'),
+  createRequestScenario('refused', 'refuse', 'Permission wasn’t given'),
+  createRequestScenario('unavailable', 'unavailable', 'Health Connect isn’t available'),
+  createRequestScenario('update-required', 'updateRequired', 'Get Health Connect'),
+  createWriteScenario('saved', 'grant', 'Save to Health Connect'),
+  createWriteScenario('revoked', 'refuse', 'Open Health Connect'),
+  createWriteScenario('write-failing', 'fail', 'Some readings aren’t saved yet'),
+  createListingScenario('choices', '£4.99'),
+  createListingScenario('loading', 'Loading tips from Google Play', ({ phone }) => {
     phone.services.tipBilling.listTips = () => new Promise(() => undefined);
   }),
-  createListingScenario('unavailable', ({ phone }) =>
+  createListingScenario('unavailable', 'Try again', ({ phone }) =>
     phone.services.tipBilling.setOutcome('unavailable'),
   ),
-  createPurchaseScenario('pending', 'pending'),
-  createPurchaseScenario('thanked', 'success'),
-  createPurchaseScenario('failed', 'error'),
+  createPurchaseScenario('pending', 'pending', 'Your tip is pending'),
+  createPurchaseScenario('thanked', 'success', 'Thank you'),
+  createPurchaseScenario('failed', 'error', 'The tip didn’t go through'),
 ];

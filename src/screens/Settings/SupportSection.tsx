@@ -29,6 +29,7 @@ export function SupportSection() {
       <Card style={styles.card}>
         <ListRow
           title={t(tipState.hasTipped ? 'tips.titleAfterTip' : 'tips.title')}
+          titleWeight="semibold"
           subtitle={t('tips.body')}
           leading={<IconBadge icon="gift-outline" />}
         />
