@@ -19,7 +19,7 @@ const withWatchManifest: ConfigPlugin = (config) =>
   withAndroidManifest(config, (modConfig) => {
     const androidManifest = modConfig.modResults;
     androidManifest.manifest['uses-feature'] = [
-      { $: { 'android:name': 'android.hardware.type.watch' } },
+      { $: { 'android:name': 'android.hardware.type.watch', 'android:required': 'true' } },
     ];
     // Most settings exist only in the phone app.
     Manifest.addMetaDataItemToMainApplication(

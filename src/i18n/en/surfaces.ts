@@ -1,5 +1,5 @@
 export const surfaces = {
-  noValue: '––',
+  noValue: '– –',
   readingTime: ' · {{time}}',
   tapToOpen: 'Tap to open',
   tapToResume: 'Tap to resume',

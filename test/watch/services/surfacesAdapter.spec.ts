@@ -3,14 +3,14 @@ import { createFakeLogger } from '../../../dev/platform-fake';
 
 /** Has the fields of both surfaces. */
 const CONTENT = {
-  bpmText: '––',
+  bpmText: '– –',
   unitText: 'bpm',
   statusText: 'Out of date',
   statusColor: '#AEB3B8',
   statusSuffix: '',
   budgetFraction: null,
   footerText: 'Tap to open',
-  text: '––',
+  text: '– –',
   rangeValue: 0,
   rangeMax: 100,
   description: 'Out of date',

@@ -124,7 +124,7 @@ describe('immediate updates', () => {
     watch.services.sensors.setWrist({ isSensorSilent: true });
     watch.timeline.advanceBy(30 * MS_PER_SEC);
 
-    expect(getComplication(watch)?.text).toBe('––');
+    expect(getComplication(watch)?.text).toBe('– –');
   });
 
   it('shows a changed budget', () => {

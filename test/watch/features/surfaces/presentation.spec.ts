@@ -54,7 +54,7 @@ describe('presentTile', () => {
 
   it('shows no rate, phase or budget in the stale version', () => {
     expect(presentTile(createSource({ phase: 'alarm' }), localizer).stale).toMatchObject({
-      bpmText: '––',
+      bpmText: '– –',
       statusText: 'Out of date',
       statusSuffix: '',
       budgetFraction: null,
@@ -137,7 +137,7 @@ describe('presentComplication', () => {
 
   it('shows no rate in the stale version', () => {
     expect(presentComplication(SOURCE, localizer).stale).toEqual({
-      text: '––',
+      text: '– –',
       rangeValue: 0,
       rangeMax: 100,
       description: 'Lento: Out of date',
