@@ -37,7 +37,7 @@ export function PageIndicator({ pageCount, selectedIndex }: PageIndicatorProps) 
 const styles = StyleSheet.create({
   indicator: {
     position: 'absolute',
-    bottom: 1,
+    bottom: 2,
     alignSelf: 'center',
     flexDirection: 'row',
     gap: spacing.xxs,

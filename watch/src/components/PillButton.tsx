@@ -8,7 +8,9 @@ import { radii, spacing } from '~/theme/tokens';
 import { useScreenScale } from '../hooks/useDiameter';
 import { WatchText, type WatchTextVariant } from './WatchText';
 
-const PILL_HEIGHT_DP = 34;
+const MIN_WIDTH_DP = 80;
+const MIN_HEIGHT_DP = 34;
+const ICON_SIZE_DP = 14;
 
 const VARIANT_ROLES = {
   primary: { background: 'accent', text: 'onAccent' },
@@ -24,7 +26,7 @@ interface PillButtonProps {
   onPress?: () => void;
 }
 
-/** Drawn lower than its touch target, so that it fits near the edge of the round screen. */
+/** Drawn smaller than its touch target, so that it fits near the edge of the round screen. */
 export function PillButton({
   label,
   icon,
@@ -34,12 +36,13 @@ export function PillButton({
   onPress,
 }: PillButtonProps) {
   const colors = useColors();
-  const minHeight = PILL_HEIGHT_DP * useScreenScale();
+  const scale = useScreenScale();
+  const minSize = { minWidth: MIN_WIDTH_DP * scale, minHeight: MIN_HEIGHT_DP * scale };
   const { background, text } = VARIANT_ROLES[variant];
   return (
     <Touchable aria-label={label} disabled={disabled} onPress={onPress} style={styles.target}>
-      <View style={[styles.pill, { minHeight, backgroundColor: colors[background] }]}>
-        {icon && <Icon name={icon} size={13} color={text} />}
+      <View style={[styles.pill, minSize, { backgroundColor: colors[background] }]}>
+        {icon && <Icon name={icon} size={ICON_SIZE_DP * scale} color={text} />}
         <WatchText variant={textVariant} weight="semibold" color={text}>
           {label}
         </WatchText>
@@ -55,7 +58,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xxs,
-    minWidth: 80,
     paddingHorizontal: spacing.sm,
     borderRadius: radii.round,
   },

@@ -6,7 +6,7 @@ import { useScreenScale } from '../hooks/useDiameter';
 
 /** Sizes on the smallest screen. Wear OS allows no essential text under 12 sp. */
 const VARIANTS = {
-  numeral: { fontSize: 54, weight: 'regular' },
+  numeral: { fontSize: 52, weight: 'regular' },
   clock: { fontSize: 34, weight: 'light' },
   value: { fontSize: 20, weight: 'semibold' },
   label: { fontSize: 14, weight: 'semibold' },

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { isAlerting } from '~/domain/status';
 import { PageIndicator } from '../components/PageIndicator';
@@ -14,7 +14,7 @@ const PAGES = [LiveScreen, DayLogScreen, QuickSettingsScreen];
 const LIVE_PAGE_INDEX = 0;
 const LIVE_PAGE_POSITION = { x: 0, animated: false };
 
-export function WatchPager() {
+export const WatchPager = memo(function WatchPager() {
   const { services, setLivePageSelected } = useWatchRuntime();
   const diameter = useDiameter();
   const scrollViewRef = useRef<ScrollView>(null);
@@ -71,7 +71,7 @@ export function WatchPager() {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   page: { overflow: 'hidden' },

@@ -3,9 +3,9 @@ import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react
 import { useDiameter } from '../../hooks/useDiameter';
 
 /** Distances of the row's centre from the screen's, in radii, with the row's style at each. */
-const DISTANCES = [0.3, 0.6, 1];
-const SCALES = [1, 0.85, 0.45];
-const OPACITIES = [1, 1, 0.4];
+const DISTANCES = [0.3, 0.6, 0.9, 1.1];
+const SCALES = [1, 0.85, 0.55, 0.4];
+const OPACITIES = [1, 1, 0.6, 0];
 
 interface EdgeScaledRowProps {
   /** The row's position in the scrolled content. */

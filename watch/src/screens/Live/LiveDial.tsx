@@ -32,7 +32,9 @@ export function LiveDial() {
       )}
       {isAlerting(phase) ? (
         <View style={[styles.action, styles.snoozeHint]}>
-          <WatchText variant="label">{t('watch.live.snoozeHint')}</WatchText>
+          <WatchText weight="semibold" color="alert">
+            {t('watch.live.snoozeHint')}
+          </WatchText>
         </View>
       ) : (
         <View style={styles.action}>

@@ -55,7 +55,7 @@ export function LiveReadout({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  readout: { alignItems: 'center', marginBottom: '18%' },
+  readout: { alignItems: 'center', gap: 1, marginBottom: '18%' },
   // Digits leave the font's ascent and descent empty.
   numeral: { marginVertical: -8 },
 });

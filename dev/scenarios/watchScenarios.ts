@@ -1,0 +1,126 @@
+import { MS_PER_HOUR } from '~/domain/time';
+import type { SimulatedWatch } from '../simulatedWatch';
+import type { Simulation } from '../simulation';
+import type { Scenario } from './scenario';
+
+type WatchScenario = Omit<Scenario, 'surface'>;
+
+function monitorHeartRate(watch: SimulatedWatch, bpm: number, durationSec = 8): void {
+  watch.runtime.startMonitoring();
+  watch.simulateHeartRate({ bpm, durationSec });
+}
+
+function failStorage({ watch }: Simulation): void {
+  watch.services.storage.setWritesFailing(true);
+  monitorHeartRate(watch, 82);
+}
+
+const liveScenarios: WatchScenario[] = [
+  { name: 'watch-live-off' },
+  { name: 'watch-live-acquiring', setUp: ({ watch }) => watch.runtime.startMonitoring() },
+  { name: 'watch-live-watching', setUp: ({ watch }) => monitorHeartRate(watch, 82) },
+  { name: 'watch-live-near-limit', setUp: ({ watch }) => monitorHeartRate(watch, 94) },
+  { name: 'watch-live-above', setUp: ({ watch }) => monitorHeartRate(watch, 103) },
+  { name: 'watch-live-nudging', setUp: ({ watch }) => monitorHeartRate(watch, 108, 90) },
+  { name: 'watch-live-alarm', setUp: ({ watch }) => monitorHeartRate(watch, 117, 240) },
+  {
+    name: 'watch-live-snoozed',
+    setUp: ({ watch }) => {
+      monitorHeartRate(watch, 117, 240);
+      watch.runtime.snoozeAlert();
+      watch.simulateHeartRate({ bpm: 104, durationSec: 48 });
+    },
+  },
+  {
+    name: 'watch-live-no-reading',
+    setUp: ({ watch }) => {
+      monitorHeartRate(watch, 82);
+      watch.services.sensors.setWrist({ isWorn: false });
+    },
+  },
+  {
+    name: 'watch-live-between-windows',
+    setUp: ({ watch }) => {
+      watch.services.display.setScreenState('off');
+      monitorHeartRate(watch, 74, 60);
+      watch.services.display.setScreenState('on');
+    },
+  },
+  {
+    name: 'watch-live-stale',
+    setUp: ({ watch }) => {
+      monitorHeartRate(watch, 82);
+      watch.services.clock.shiftWallClock(MS_PER_HOUR);
+    },
+  },
+  {
+    name: 'watch-live-budget-used',
+    settings: { dailyBudgetMin: 1 },
+    setUp: ({ watch }) => {
+      monitorHeartRate(watch, 108, 90);
+      watch.simulateHeartRate({ bpm: 84, durationSec: 5 });
+    },
+  },
+  { name: 'watch-live-storage-problem', setUp: failStorage },
+  { name: 'watch-live-disclaimer', isFreshInstall: true },
+  {
+    name: 'watch-live-permission-denied',
+    setUp: ({ watch }) => watch.setPermissions({ heartRate: 'denied' }),
+  },
+  {
+    name: 'watch-live-permission-blocked',
+    setUp: ({ watch }) => watch.setPermissions({ heartRate: 'blocked' }),
+  },
+  {
+    name: 'watch-live-no-sensor',
+    setUp: ({ watch }) => {
+      watch.services.sensors.setWrist({ hasHeartRateSensor: false });
+      watch.restartApp();
+    },
+  },
+  {
+    name: 'watch-live-ambient',
+    setUp: ({ watch }) => {
+      monitorHeartRate(watch, 82);
+      watch.services.display.setScreenState('ambient');
+    },
+  },
+];
+
+const dayLogScenarios: WatchScenario[] = [
+  { name: 'watch-log-empty' },
+  { name: 'watch-log-busy', sampleDayCount: 1 },
+  { name: 'watch-log-scrolled', sampleDayCount: 1, scrollToText: 'Nudge' },
+  { name: 'watch-log-storage-problem', setUp: failStorage },
+];
+
+const quickSettingsScenarios: WatchScenario[] = [
+  { name: 'watch-settings-default' },
+  { name: 'watch-settings-minimum', settings: { limitBpm: 40, snoozeMin: 1 } },
+  { name: 'watch-settings-maximum', settings: { limitBpm: 200, snoozeMin: 60 } },
+  { name: 'watch-settings-adaptive', settings: { adaptiveLimit: true }, sampleDayCount: 2 },
+  { name: 'watch-settings-phone-opened', presses: ['More on phone'] },
+  {
+    name: 'watch-settings-phone-unreachable',
+    setUp: ({ link }) => link.setStatus('outOfRange'),
+    presses: ['More on phone'],
+  },
+  {
+    name: 'watch-settings-permissions',
+    setUp: ({ watch }) =>
+      watch.setPermissions({
+        notifications: 'denied',
+        backgroundHeartRate: 'denied',
+        exactAlarms: 'denied',
+      }),
+    scrollToText: 'Notifications',
+  },
+];
+
+export const watchScenarios: Scenario[] = [
+  liveScenarios,
+  dayLogScenarios,
+  quickSettingsScenarios,
+].flatMap((scenarios, watchPageIndex) =>
+  scenarios.map((scenario) => ({ ...scenario, surface: 'watch', watchPageIndex })),
+);
