@@ -15,7 +15,7 @@ function describeEffect(effect: AlertEffect | null): string {
 /** A mouse cannot swipe, so buttons scroll the watch's pager. */
 function scrollToPage(pageIndex: number): void {
   const pager = document.querySelector('[data-testid="watch-pager"]');
-  pager?.scrollTo({ left: pageIndex * pager.clientWidth, behavior: 'smooth' });
+  pager?.scroll({ left: pageIndex * pager.clientWidth, behavior: 'smooth' });
 }
 
 export function WatchFrame({ simulation }: { simulation: Simulation }) {

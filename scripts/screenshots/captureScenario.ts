@@ -40,10 +40,7 @@ async function turnWatchPage(page: Page, { watchPageIndex }: Scenario): Promise<
   if (watchPageIndex === undefined) return;
   await page
     .getByTestId('watch-pager')
-    .evaluate(
-      (pager, index) => pager.scrollTo({ left: index * pager.clientWidth }),
-      watchPageIndex,
-    );
+    .evaluate((pager, index) => pager.scroll({ left: index * pager.clientWidth }), watchPageIndex);
 }
 
 async function applyVariant(page: Page, scenario: Scenario, variant: Variant): Promise<void> {
