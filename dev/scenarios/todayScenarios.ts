@@ -49,7 +49,7 @@ export const todayScenarios: Scenario[] = [
     name: 'today-snooze-failed',
     setUp: (simulation) => {
       holdHeartRate(simulation, 108, 75);
-      simulation.link.setFaults({ rejectRate: 1 });
+      simulation.link.setStatus('outOfRange');
     },
     presses: ['Snooze for 10 min'],
   },

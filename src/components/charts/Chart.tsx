@@ -78,8 +78,8 @@ export function Chart({ view, footerHeight = 0, timeAxis, renderMarks, getReadou
 }
 
 const styles = StyleSheet.create({
-  unit: { alignSelf: 'flex-end', paddingBottom: spacing.xxs },
-  columns: { flexDirection: 'row', gap: spacing.xs },
+  unit: { alignSelf: 'flex-end' },
+  columns: { flexDirection: 'row', gap: spacing.xs, paddingTop: spacing.xxs },
   plotColumn: { flex: 1 },
   annotation: { position: 'absolute', paddingBottom: 2 },
 });

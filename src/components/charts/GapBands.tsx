@@ -5,6 +5,7 @@ import { createRectanglePath } from './paths';
 import { PLOT_INSET_DP, type PlotScales } from './plotScales';
 
 const RADIUS_DP = 4;
+const OPACITY = 0.7;
 
 interface GapBandsProps {
   gaps: readonly Range[];
@@ -19,5 +20,5 @@ export function GapBands({ gaps, scales }: GapBandsProps) {
     const width = scales.x(max) - scales.x(min);
     return createRectanglePath({ x: scales.x(min), y: PLOT_INSET_DP, width, height }, RADIUS_DP);
   });
-  return <Path d={paths.join('')} fill={colors.surfaceMuted} />;
+  return <Path d={paths.join('')} fill={colors.surfaceMuted} fillOpacity={OPACITY} />;
 }

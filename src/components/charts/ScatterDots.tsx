@@ -7,9 +7,9 @@ import { createDotPaths } from './dotPaths';
 import type { PlotScales } from './plotScales';
 
 /** Dots become smaller and lighter as their number grows, so that a line over them stays clear. */
-const POINT_COUNT_DOMAIN = [20, 1000];
-const getDiameterDp = scaleLog(POINT_COUNT_DOMAIN, [7, 3]).clamp(true);
-const getOpacity = scaleLog(POINT_COUNT_DOMAIN, [0.5, 0.25]).clamp(true);
+const POINT_COUNT_DOMAIN = [1, 20, 1000];
+const getDiameterDp = scaleLog(POINT_COUNT_DOMAIN, [9, 7, 3]).clamp(true);
+const getOpacity = scaleLog(POINT_COUNT_DOMAIN, [1, 0.5, 0.3]).clamp(true);
 
 interface ScatterDotsProps {
   points: readonly Point[];

@@ -2,7 +2,7 @@ import { max, median, min, quantile } from 'd3-array';
 import type { RecoveryEpisode } from '~/domain/records';
 import { getTimeOfDayMs, MS_PER_DAY, SEC_PER_MIN, type ZonedTime } from '~/domain/time';
 import type { Localizer } from '~/i18n/localizer';
-import type { ChartView, Point, ValueAxisView } from '../charts/model';
+import type { ChartView, LegendEntry, Point, ValueAxisView } from '../charts/model';
 import { findGaps } from '../charts/slots';
 import type { Period } from './period';
 
@@ -15,7 +15,7 @@ const TICKS_SEC = [0, 15, 60, MIN_AXIS_END_SEC, 600, MAX_AXIS_END_SEC];
 const COVERED_QUANTILE = 0.98;
 
 /** `y` is `peakRecoverySec`. */
-export interface EpisodePoint extends Point, Pick<RecoveryEpisode, 'peakBpm'> {
+interface EpisodePoint extends Point, Pick<RecoveryEpisode, 'peakBpm'> {
   time: ZonedTime;
 }
 
@@ -62,6 +62,14 @@ function createValueAxis(
   };
 }
 
+function createLegend(hasMedianLine: boolean, { t }: Localizer): LegendEntry[] {
+  const entries: LegendEntry[] = [
+    { label: t('trends.recovery.episodeLegend'), symbol: 'circle', color: 'info' },
+  ];
+  if (!hasMedianLine) return entries;
+  return [...entries, { label: t('trends.recovery.medianLegend'), symbol: 'line', color: 'info' }];
+}
+
 /** Returns null for a period without an episode. */
 export function presentRecovery(period: Period, localizer: Localizer): RecoveryView | null {
   const { t, formatSeconds } = localizer;
@@ -72,19 +80,18 @@ export function presentRecovery(period: Period, localizer: Localizer): RecoveryV
 
   const mediansSec = period.days.map((day) => day?.rollingMedianSec ?? null);
   const knownMediansSec = mediansSec.filter((value) => value !== null);
+  // The median of a single day would be a dot, which looks like another episode.
+  const hasMedianLine = knownMediansSec.length > 1;
   return {
     keyFigure: t(points.length === 1 ? 'trends.recovery.single' : 'trends.recovery.median', {
       duration: formatSeconds(medianSec),
     }),
     points,
-    mediansSec,
+    mediansSec: hasMedianLine ? mediansSec : [],
     slotCount: period.days.length,
     valueAxis: createValueAxis(durationsSec, knownMediansSec, localizer),
     gaps: findGaps(period.days),
-    legend: [
-      { label: t('trends.recovery.episodeLegend'), symbol: 'circle', color: 'info' },
-      { label: t('trends.recovery.medianLegend'), symbol: 'line', color: 'info' },
-    ],
+    legend: createLegend(hasMedianLine, localizer),
     spokenSummary: t('trends.recovery.summary', {
       count: points.length,
       shortest: formatSeconds(min(durationsSec) ?? medianSec),

@@ -1,7 +1,7 @@
 export const today = {
   connected: 'Connected',
   connectedLabel: 'Watch connected',
-  noValue: '—',
+  noValue: '–',
   headline: {
     noReadingYet: 'No reading yet',
     off: 'Monitoring is off',
@@ -32,6 +32,10 @@ export const today = {
     needsTap: 'Needs a tap on your watch',
     needsPermission: 'Needs heart rate access',
     needsSensor: 'Needs a heart rate sensor',
+  },
+  startBlocked: {
+    title: 'Monitoring hasn’t started yet',
+    body: 'Open Lento on your watch to start it.',
   },
   snooze: {
     action: 'Snooze for {{count}} min',

@@ -17,8 +17,7 @@ export const trends = {
     summary_other:
       'Recovery time chart. {{count}} recoveries, from {{shortest}} to {{longest}}. The 30-day median went from {{firstMedian}} to {{lastMedian}}.',
     emptyTitle: 'No recoveries recorded yet',
-    emptyBody:
-      'One is recorded when your heart rate goes above your limit, then stays under it for a minute.',
+    emptyBody: 'Each time you come back under your limit for a minute, it will show here.',
     emptyPeriodTitle: 'No recoveries in this period',
   },
   timeAbove: {
@@ -35,6 +34,6 @@ export const trends = {
     monitored: 'Monitored {{duration}}',
     summary: 'Chart of daily time above your limit. From {{shortest}} to {{longest}} a day.',
     emptyTitle: 'No monitored days in this period',
-    emptyBody: 'Turn on monitoring to see each day beside your budget.',
+    emptyBody: 'Turn on monitoring in Today to see how each day compares with your budget.',
   },
 } as const;

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { Card } from '~/components/cards/Card';
 import { CardTitle } from '~/components/cards/CardTitle';
 import { DayGraph } from '~/components/charts/DayGraph';
-import { getBucketIndex } from '~/domain/dayLog';
 import { getBaseLimit } from '~/domain/monitor/limit';
 import { MS_PER_MIN } from '~/domain/time';
+import { getLastKnownBucketIndex } from '~/features/today/lastKnownBucket';
 import { useNow } from '~/hooks/useNow';
 import { usePhoneRuntime, usePhoneState } from '~/state/phoneContext';
 import { HeartRateStats } from './HeartRateStats';
@@ -20,6 +20,7 @@ export function HeartRateCard() {
   const limitBpm = usePhoneState(({ settings, today }) =>
     getBaseLimit(settings, today.summary?.restingBpm ?? null),
   );
+  const currentBucketIndex = usePhoneState((state) => getLastKnownBucketIndex(state, now));
 
   return (
     <Card>
@@ -29,7 +30,7 @@ export function HeartRateCard() {
           buckets={buckets}
           events={events}
           limitBpm={limitBpm}
-          currentBucketIndex={getBucketIndex(now)}
+          currentBucketIndex={currentBucketIndex}
         />
       </View>
       <HeartRateStats />

@@ -33,7 +33,9 @@ export function LatestEventsCard({ onOpenLog }: { onOpenLog: () => void }) {
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <CardTitle icon="list-outline" title={t('today.events.title')} />
+        <View style={styles.title}>
+          <CardTitle icon="list-outline" title={t('today.events.title')} />
+        </View>
         <TextButton
           label={t('today.events.seeAll')}
           spokenLabel={t('today.events.seeAllLabel')}
@@ -52,6 +54,7 @@ export function LatestEventsCard({ onOpenLog }: { onOpenLog: () => void }) {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: spacing.xxs },
+  title: { flexShrink: 1, paddingVertical: spacing.xs },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -42,7 +42,12 @@ export function LiveReading() {
         style={layout.container}
       >
         <Ring size={RING_SIZE_DP} strokeWidth={RING_STROKE_DP} {...view.ring}>
-          <AppText variant="numeral" maxFontSizeMultiplier={1} style={styles.numeral}>
+          <AppText
+            variant="numeral"
+            color={view.reading ? 'text' : 'textMuted'}
+            maxFontSizeMultiplier={1}
+            style={styles.numeral}
+          >
             {view.reading?.bpm ?? t('today.noValue')}
           </AppText>
           <AppText
@@ -70,7 +75,7 @@ export function LiveReading() {
 }
 
 const styles = StyleSheet.create({
-  numeral: { letterSpacing: -2, marginBottom: -spacing.xxs },
+  numeral: { fontSize: 48, fontVariant: ['proportional-nums'], marginBottom: -spacing.xxs },
   headline: { paddingTop: spacing.xs, paddingBottom: 2 },
 });
 

@@ -6,6 +6,7 @@ import { BudgetCard } from './BudgetCard';
 import { HeartRateCard } from './HeartRateCard';
 import { LatestEventsCard } from './LatestEventsCard';
 import { LiveCard } from './LiveCard';
+import { StartBlockedBanner } from './StartBlockedBanner';
 import { TodayHeader } from './TodayHeader';
 
 /** Each card selects its own state, so a new reading renders only the cards that it changes. */
@@ -15,6 +16,7 @@ export function TodayScreen({ navigation }: TabScreenProps<'Today'>) {
       <TodayHeader />
       <ConnectionBanner />
       <WatchPermissionBanner />
+      <StartBlockedBanner />
       <LiveCard />
       <BudgetCard />
       <HeartRateCard />

@@ -40,6 +40,12 @@ describe('presentRecovery', () => {
     expect(presentRecovery(period, localizer)?.mediansSec).toEqual([40, null, 35]);
   });
 
+  it('draws no median line for a single day', () => {
+    const period = createTestPeriod([null, { recoveriesSec: [40], rollingMedianSec: 40 }]);
+
+    expect(presentRecovery(period, localizer)?.mediansSec).toEqual([]);
+  });
+
   it('does not stretch the axis for a rare outlier', () => {
     const period = createTestPeriod([{ recoveriesSec: [...Array(99).fill(40), 5000] }]);
 
@@ -74,7 +80,7 @@ describe('presentRecoveryReadout', () => {
 
   it('describes an episode of the nearest day that has one', () => {
     const period = createTestPeriod([
-      { recoveriesSec: [20] },
+      { recoveriesSec: [20], rollingMedianSec: 20 },
       null,
       null,
       { recoveriesSec: [130], rollingMedianSec: 75 },

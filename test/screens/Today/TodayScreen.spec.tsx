@@ -20,6 +20,17 @@ describe('the monitoring switch', () => {
     expect(watch.getPhase()).toBe('watching');
   });
 
+  it('warns when the watch could not start without a tap', async () => {
+    const { phone, watch, timeline } = createTestPair({}, { isRunning: false, isScreenOn: false });
+    watch.services.foregroundService.setBackgroundStartAllowed(false);
+    const phoneScreen = await renderPhone(phone);
+
+    fireEvent.press(phoneScreen.getByRole('switch', { name: 'Monitoring' }));
+    await act(async () => timeline.advanceBy(MS_PER_SEC));
+
+    expect(phoneScreen.getByText('Monitoring hasn’t started yet')).toBeOnTheScreen();
+  });
+
   it('follows a stop on the watch', async () => {
     const { phone, watch, timeline } = createTestPair();
     const phoneScreen = await renderPhone(phone);
@@ -41,6 +52,31 @@ describe('the live reading', () => {
     act(() => jest.advanceTimersByTime(MS_PER_SEC));
 
     expect(phoneScreen.getByText('Out of date')).toBeOnTheScreen();
+  });
+});
+
+describe('the cost of Today', () => {
+  it('does not render the graph for a reading that changes no bar', async () => {
+    const { phone, watch } = createTestPair();
+    watch.simulateHeartRate({ bpm: 80, durationSec: 60 });
+    const formatTimeOfDay = jest.spyOn(phone.runtime.localizer, 'formatTimeOfDay');
+    const phoneScreen = await renderPhone(phone);
+    formatTimeOfDay.mockClear();
+
+    await act(async () => watch.simulateHeartRate({ bpm: 76, durationSec: 60 }));
+
+    expect(phoneScreen.getByText('76')).toBeOnTheScreen();
+    expect(formatTimeOfDay).not.toHaveBeenCalled();
+  });
+
+  it('stops its timers while another tab is open', async () => {
+    const { phone } = createTestPair();
+    await renderPhone(phone, { tab: 'Trends' });
+    const getNow = jest.spyOn(phone.services.clock, 'getNow');
+
+    act(() => jest.advanceTimersByTime(2 * MS_PER_MIN));
+
+    expect(getNow).not.toHaveBeenCalled();
   });
 });
 
