@@ -74,7 +74,8 @@ describe('the toggle', () => {
       return 'written';
     });
 
-    await pair.monitorFor(35);
+    await pair.monitorFor(20);
+    await pair.flushLastReadings();
 
     expect(write).toHaveBeenCalledTimes(1);
     expect(pair.getToggleState()).toEqual({ isOn: false, problem: null });
