@@ -103,7 +103,7 @@ export function createLogWriter(
     saveRecords,
     saveSummary,
     getLastSeq: () => lastSeq,
-    /** Must precede a deletion, since the next append would store the deleted records again. */
+    /** Precedes a deletion, which can rewrite the stored chunk and summary behind these copies. */
     discardBuffers: () => {
       openChunk = null;
       lastSummary = undefined;

@@ -34,7 +34,7 @@ export function createPhoneEndpoint(
   valueStore: ValueStore,
   log: SyncedLog,
 ) {
-  const { sendMessage, onMessage } = createMessenger(services, watchMessageSchema);
+  const { sendMessage, startListening } = createMessenger(services, watchMessageSchema);
   const context: SyncContext<PhoneMessage> = { ...services, valueStore, sendMessage };
   const remoteChanges = createEmitter();
   let lastSyncAt = valueStore.readValue(APP_STORE_ID, LAST_SYNC_KEY, z.number()) ?? null;
@@ -72,6 +72,8 @@ export function createPhoneEndpoint(
   }
 
   function handleMessage(message: WatchMessage): void {
+    lastSyncAt = services.clock.getNow().ts;
+    valueStore.writeValue(APP_STORE_ID, LAST_SYNC_KEY, lastSyncAt);
     switch (message.topic) {
       case 'settings:update':
         settings.handleUpdate(message);
@@ -99,19 +101,7 @@ export function createPhoneEndpoint(
   }
 
   deletions.eraseScopes();
-  syncAll();
-  const subscriptions = [
-    onMessage((message) => {
-      lastSyncAt = services.clock.getNow().ts;
-      valueStore.writeValue(APP_STORE_ID, LAST_SYNC_KEY, lastSyncAt);
-      handleMessage(message);
-      remoteChanges.emit();
-    }),
-    services.link.onConnectionChange((status) => {
-      if (status === 'connected') syncAll();
-      remoteChanges.emit();
-    }),
-  ];
+  const dispose = startListening({ handleMessage, syncAll, notifyChange: remoteChanges.emit });
 
   return {
     getState: () => ({
@@ -132,6 +122,6 @@ export function createPhoneEndpoint(
     getNextDeadline: () => getEarliestDeadline(timers.map((timer) => timer.getDeadline())),
     handleDeadline: () => timers.forEach((timer) => timer.handleDeadline()),
     onRemoteChange: remoteChanges.subscribe,
-    dispose: () => subscriptions.forEach((unsubscribe) => unsubscribe()),
+    dispose,
   };
 }

@@ -26,7 +26,7 @@ export function createWatchEndpoint(
   services: PlatformServices,
   valueStore: ValueStore,
 ): WatchEndpoint {
-  const { sendMessage, onMessage } = createMessenger(services, phoneMessageSchema);
+  const { sendMessage, startListening } = createMessenger(services, phoneMessageSchema);
   const context: SyncContext<WatchMessage> = { ...services, valueStore, sendMessage };
   const sessionId = services.idGenerator.createUuid();
   const remoteChanges = createEmitter();
@@ -89,17 +89,7 @@ export function createWatchEndpoint(
     batchSender.restartSending();
   }
 
-  syncAll();
-  const subscriptions = [
-    onMessage((message) => {
-      handleMessage(message);
-      remoteChanges.emit();
-    }),
-    services.link.onConnectionChange((status) => {
-      if (status === 'connected') syncAll();
-      remoteChanges.emit();
-    }),
-  ];
+  const dispose = startListening({ handleMessage, syncAll, notifyChange: remoteChanges.emit });
 
   return {
     log: log.reader,
@@ -127,6 +117,6 @@ export function createWatchEndpoint(
     onRemoteChange: remoteChanges.subscribe,
     onCommand: commands.subscribe,
     onLogDelete: deletions.subscribe,
-    dispose: () => subscriptions.forEach((unsubscribe) => unsubscribe()),
+    dispose,
   };
 }

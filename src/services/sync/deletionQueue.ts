@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { containsScope } from '~/domain/logScope';
 import type { LogScope } from '~/domain/records';
+import type { Instant } from '~/domain/time';
 import type { LogCursor } from '../storage/logReader';
 import { scopeSchema } from '../storage/recordSchemas';
 import { APP_STORE_ID } from '../storage/valueStore';
@@ -31,9 +32,20 @@ interface DeletionTarget {
   eraseScope: (scope: LogScope) => boolean;
 }
 
+/**
+ * Returns the age at `launch` of a deletion from an earlier run. A reboot distorts one clock and a
+ * manual change the other, so it takes the larger age, which spares later records.
+ */
+function estimateAgeMs({ requestedAt }: Deletion, launch: Instant): number {
+  const hasRebooted = launch.monotonicMs < requestedAt.monotonicMs;
+  const monotonicAgeMs = launch.monotonicMs - (hasRebooted ? 0 : requestedAt.monotonicMs);
+  return Math.max(monotonicAgeMs, launch.ts - requestedAt.ts);
+}
+
 /** Stores each deletion before acting on it, so that both devices finish it after any failure. */
 export function createDeletionQueue(context: SyncContext<PhoneMessage>, target: DeletionTarget) {
   const { clock, idGenerator, valueStore, sendMessage } = context;
+  const launch = clock.getNow();
   const restored = valueStore.readValue(APP_STORE_ID, QUEUE_KEY, queueSchema);
   let queue = restored ?? { logId: idGenerator.createUuid(), pending: [], unerasedScopes: [] };
   const timer = createRetryTimer(context, () => {
@@ -59,12 +71,11 @@ export function createDeletionQueue(context: SyncContext<PhoneMessage>, target: 
     else timer.stopSending();
   }
 
-  /** A reboot resets the monotonic clock. The larger age is the one that spares later records. */
   function getAgeMs(deletion: Deletion): number {
-    const now = clock.getNow();
-    const { ts, monotonicMs } = deletion.requestedAt;
-    const ageMs = now.monotonicMs >= monotonicMs ? now.monotonicMs - monotonicMs : now.monotonicMs;
-    return restored?.pending.includes(deletion) ? Math.max(ageMs, now.ts - ts) : ageMs;
+    const requestedMs = restored?.pending.includes(deletion)
+      ? launch.monotonicMs - estimateAgeMs(deletion, launch)
+      : deletion.requestedAt.monotonicMs;
+    return clock.getNow().monotonicMs - requestedMs;
   }
 
   function deleteLog(scope: LogScope): boolean {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Subscribe } from '../platform/emitter';
+import type { Unsubscribe } from '../platform/emitter';
 import type { PlatformServices } from '../platform/platformServices';
 import type { PhoneMessage, WatchMessage } from './messages';
 
@@ -9,6 +9,14 @@ const PROTOCOL_VERSION = 1;
 export const MAX_PAYLOAD_BYTES = 50_000;
 
 const envelopeSchema = z.looseObject({ version: z.literal(PROTOCOL_VERSION) });
+
+interface Listener<Incoming> {
+  handleMessage: (message: Incoming) => void;
+  /** Runs at once, and on each reconnect. */
+  syncAll: () => void;
+  /** Runs after each valid message and each change of the connection. */
+  notifyChange: () => void;
+}
 
 /** Encodes and validates the messages of one device. It logs what it drops and never throws. */
 export function createMessenger<Incoming>(
@@ -49,20 +57,34 @@ export function createMessenger<Incoming>(
     return result.success ? { message: result.data } : { error: 'topic or payload is invalid' };
   }
 
-  const onMessage: Subscribe<Incoming> = (handler) =>
-    link.onMessage((topic, payload) => {
-      const result = parsePayload(topic, payload);
-      if ('error' in result) {
-        logDrop(topic, result.error);
-        return;
-      }
-      loggedReasons.clear();
-      handler(result.message);
-    });
+  function startListening({
+    handleMessage,
+    syncAll,
+    notifyChange,
+  }: Listener<Incoming>): Unsubscribe {
+    const subscriptions = [
+      link.onMessage((topic, payload) => {
+        const result = parsePayload(topic, payload);
+        if ('error' in result) {
+          logDrop(topic, result.error);
+          return;
+        }
+        loggedReasons.clear();
+        handleMessage(result.message);
+        notifyChange();
+      }),
+      link.onConnectionChange((status) => {
+        if (status === 'connected') syncAll();
+        notifyChange();
+      }),
+    ];
+    syncAll();
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }
 
   function sendMessage({ topic, ...body }: PhoneMessage | WatchMessage): void {
     void sendPayload(topic, JSON.stringify({ version: PROTOCOL_VERSION, ...body }));
   }
 
-  return { sendMessage, onMessage };
+  return { sendMessage, startListening };
 }

@@ -4,13 +4,19 @@ import { statusReportSchema, type StatusReport } from './messages';
 
 const REPORT_KEY = 'statusReport';
 
+/** Returns `report` unless `other` is a later one of the same session. */
+function selectNewer(report: StatusReport, other: StatusReport | undefined): StatusReport {
+  return other?.sessionId === report.sessionId && other.revision > report.revision ? other : report;
+}
+
 /**
  * Keeps the watch's newest status, in whatever order reports arrive. Nothing orders two sessions,
  * so an unknown one is accepted only when it answers the request that `requestReport` sends.
  */
 export function createStatusTracker(valueStore: ValueStore, requestReport: () => void) {
   let latest = valueStore.readValue(APP_STORE_ID, REPORT_KEY, statusReportSchema);
-  let unverifiedSessionId: string | null = null;
+  /** The newest report of an unknown session. It can overtake the answer that verifies it. */
+  let unverified: StatusReport | undefined;
 
   function saveReport(report: StatusReport): void {
     const { status } = latest && isSameValue(latest.status, report.status) ? latest : report;
@@ -19,15 +25,13 @@ export function createStatusTracker(valueStore: ValueStore, requestReport: () =>
   }
 
   function handleReport(report: StatusReport, isCurrentReply: boolean): void {
-    if (isCurrentReply) unverifiedSessionId = null;
-
     if (report.sessionId === latest?.sessionId) {
       if (report.revision > latest.revision) saveReport(report);
     } else if (isCurrentReply) {
-      saveReport(report);
-    } else if (report.sessionId !== unverifiedSessionId) {
-      unverifiedSessionId = report.sessionId;
-      requestReport();
+      saveReport(selectNewer(report, unverified));
+    } else {
+      if (report.sessionId !== unverified?.sessionId) requestReport();
+      unverified = selectNewer(report, unverified);
     }
   }
 

@@ -1,4 +1,6 @@
 import { listDatesBetween } from '~/domain/time';
+import { createChunk } from '~/services/storage/chunk';
+import { packReading } from '~/services/storage/readingCodec';
 import { createReading, createTestLog } from '../../support/sync/createTestLog';
 import { listBpms, listRecordIds, openLog } from '../../support/sync/logContents';
 import { corruptValue, observeFiles } from '../../support/sync/observeStorage';
@@ -39,6 +41,32 @@ describe('readings', () => {
     log.storage.setWritesFailing(false);
 
     log.saveReadings([createReading({ ts: NOON_TS + 2000, bpm: 72 })]);
+
+    expect(listBpms(log.reader)).toEqual([70, 71, 72]);
+  });
+
+  it.each([1, 2, 3, 4])('continues a date after a crash at write %i of another', (writeCount) => {
+    const { storage, saveReadingSeries } = createTestLog();
+    saveReadingSeries(NOON, 1);
+    storage.failWritesAfter(writeCount);
+    saveReadingSeries('2027-01-10T00:00:00Z', 1);
+    storage.setWritesFailing(false);
+    const log = createTestLog(storage);
+
+    log.saveReadingSeries('2027-01-09T23:00:00Z', 1);
+
+    expect(listRecordIds(log.reader)).toHaveLength(2);
+  });
+
+  it('stores only the new part of a chunk that overlaps the last one', () => {
+    const log = createTestLog();
+    const segment = { date: DATE, installId: 'watch', firstSeq: 1 };
+    const time = { ts: NOON_TS, utcOffsetMin: 0 };
+    const pack = (bpms: number[]) =>
+      bpms.map((bpm) => packReading(createReading({ ...time, bpm }), time)).join('');
+    log.saveChunk(segment, { ...createChunk(2, time), readings: pack([70, 71]) });
+
+    log.saveChunk(segment, { ...createChunk(3, time), readings: pack([71, 72]) });
 
     expect(listBpms(log.reader)).toEqual([70, 71, 72]);
   });

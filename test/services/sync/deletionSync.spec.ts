@@ -48,6 +48,16 @@ describe('a deletion requested offline', () => {
     expect(listBpms(pair.phone.runtime.log)).toEqual(LATER_BPMS);
   });
 
+  it('leaves the later readings when the phone is set back after a restart', () => {
+    const pair = deleteOffline();
+    pair.phone.restartApp();
+    pair.phone.services.clock.shiftWallClock(-MS_PER_HOUR);
+
+    reconnect(pair);
+
+    expect(listBpms(pair.phone.runtime.log)).toEqual(LATER_BPMS);
+  });
+
   it('rebuilds the summary from the later readings on both devices', () => {
     const pair = deleteOffline();
 
@@ -55,6 +65,19 @@ describe('a deletion requested offline', () => {
 
     expect(pair.watch.getState().summary.minutesAbove).toBe(1);
     expect(pair.phone.runtime.store.getState().today.summary?.minutesAbove).toBe(1);
+  });
+
+  it('is not undone by the watch’s next reading', () => {
+    const pair = createTestPair();
+    pair.link.setStatus('outOfRange');
+    pair.phone.runtime.deleteLog({ type: 'all' });
+    pair.watch.services.sensors.setWrist({ bpm: 80 });
+    pair.timeline.advanceBy(1000);
+    reconnect(pair);
+
+    pair.timeline.advanceBy(1000);
+
+    expect(listBpms(openLog(pair.watch.services.storage).reader)).toEqual([80, 80]);
   });
 
   it('stays pending while the watch cannot write', () => {
@@ -83,6 +106,30 @@ describe('a deletion over a faulty link', () => {
     const pair = createTestPair();
     const deliverMessages = holdMessages(pair.link, 'batch:events');
     deleteBetweenReadings(pair);
+
+    deliverMessages();
+    pair.timeline.advanceBy(MS_PER_MIN);
+
+    expect(listBpms(pair.phone.runtime.log)).toEqual(LATER_BPMS);
+  });
+
+  it('covers what the phone held, even when its age is overestimated', () => {
+    const pair = createTestPair();
+    pair.link.setStatus('outOfRange');
+    pair.phone.runtime.deleteLog({ type: 'all' });
+    pair.phone.services.clock.shiftWallClock(MS_PER_HOUR);
+    pair.phone.restartApp();
+
+    reconnect(pair);
+
+    expect(pair.watch.getState().events).toEqual([]);
+  });
+
+  it('is not timed by a stamp from before the watch rebooted', () => {
+    const pair = createTestPair();
+    const deliverMessages = holdMessages(pair.link, 'log:delete');
+    deleteBetweenReadings(pair);
+    pair.watch.reboot();
 
     deliverMessages();
     pair.timeline.advanceBy(MS_PER_MIN);

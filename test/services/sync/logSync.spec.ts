@@ -50,6 +50,19 @@ describe('a watch that was offline for 7 days', () => {
   });
 });
 
+describe('a delayed batch', () => {
+  it('does not replace a newer summary', () => {
+    const { link, watch, phone } = createTestPair({ limitBpm: 90 });
+    const batches = recordMessages(link, 'batch:events');
+    watch.simulateHeartRate({ bpm: 95, durationSec: 120 });
+    watch.runtime.stopMonitoring();
+
+    [...batches].reverse().forEach((batch) => link.deliverMessage(batch));
+
+    expect(phone.runtime.store.getState().today.summary?.minutesAbove).toBe(2);
+  });
+});
+
 describe('failing storage', () => {
   it('leaves the timing of alerts as it is, while every send fails too', () => {
     const { timeline, link, watch } = createTestPair({ limitBpm: 90 });

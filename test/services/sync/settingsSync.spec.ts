@@ -75,6 +75,25 @@ describe('settings', () => {
     expect(watch.getState().settings.limitBpm).toBe(85);
   });
 
+  it('returns a delayed edit to the device that lost it in a restart', () => {
+    const { timeline, link, phone } = createIdlePair();
+    const messages = recordMessages(link);
+    link.setFaults({ dropRate: 1 });
+    phone.services.storage.setWritesFailing(true);
+    phone.runtime.updateSettings({ limitBpm: 85 });
+    const delayedMessages = [...messages];
+    link.setFaults({});
+    phone.restartApp();
+    timeline.advanceBy(0);
+
+    link.setFaults({ dropRate: 1 });
+    delayedMessages.forEach((message) => link.deliverMessage(message));
+    link.setFaults({});
+    timeline.advanceBy(3000);
+
+    expect(phone.runtime.store.getState().settings.limitBpm).toBe(85);
+  });
+
   it('ignores an edit that is out of range', () => {
     const { phone } = createIdlePair();
 
@@ -163,6 +182,19 @@ describe('state', () => {
     delayedMessages.forEach((message) => link.deliverMessage(message));
 
     expect(phone.runtime.store.getState().watchStatus?.monitor.phase).toBe('off');
+  });
+
+  it('keeps a status that overtakes the first answer of a restarted watch', () => {
+    const { timeline, link, watch, phone } = createTestPair();
+    link.setFaults({ delayMs: 500 });
+    watch.restartApp();
+    timeline.advanceBy(1000);
+
+    link.setFaults({});
+    watch.services.sensors.setWrist({ isWorn: false });
+    timeline.advanceBy(1000);
+
+    expect(phone.runtime.store.getState().watchStatus?.monitor.sensorStatus).toBe('offWrist');
   });
 
   it('keeps a stop pending until the watch confirms it', () => {
