@@ -18,13 +18,13 @@ function setUpSensors() {
     isWorn: jest.fn(() => true),
   };
   const inputs = createEmitter<NativeInput>();
-  const clock = { getNow: () => ({ ts: 0, utcOffsetMin: 0, monotonicMs: NOW_MS }) };
+  const clock = { getNow: jest.fn(() => ({ ts: 0, utcOffsetMin: 0, monotonicMs: NOW_MS })) };
   const sensors = createSensors(monitorService, inputs.subscribe, clock);
   const reports: object[] = [];
   sensors.onHeartRate((sample) => reports.push(sample));
   sensors.onSteps((stepCount) => reports.push({ stepCount }));
   sensors.onWornChange((isWorn) => reports.push({ isWorn }));
-  return { monitorService, inputs, sensors, reports };
+  return { monitorService, clock, inputs, sensors, reports };
 }
 
 describe('createSensors', () => {
@@ -60,6 +60,19 @@ describe('createSensors', () => {
     inputs.emit({ ...HEART_RATE_INPUT, bpm });
 
     expect(reports).toEqual([]);
+  });
+
+  it.each([
+    [24_999, []],
+    [25_000, [{ bpm: 82, accuracy: 'low' }]],
+  ])('reports an unreliable value %i ms after the start as %j', (elapsedMs, expectedReports) => {
+    const { clock, inputs, sensors, reports } = setUpSensors();
+    clock.getNow.mockReturnValueOnce({ ts: 0, utcOffsetMin: 0, monotonicMs: NOW_MS - elapsedMs });
+    sensors.startHeartRate();
+
+    inputs.emit({ ...HEART_RATE_INPUT, sensorAccuracy: 0 });
+
+    expect(reports).toEqual(expectedReports);
   });
 
   it('reports an empty value once the sensor has found the pulse', () => {
