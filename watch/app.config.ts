@@ -9,7 +9,7 @@ import { withWearOs } from './plugins/withWearOs';
 
 export default function createConfig({ config }: ConfigContext): ExpoConfig {
   return withPlugins({ ...config, ...createBaseConfig('watch') }, [
-    [withWearOs, { splashImage: '../assets/images/splash-watch.png' }],
+    withWearOs,
     withoutBackup,
     withoutReleaseInternet,
     withReleaseSigning,

@@ -13,7 +13,6 @@ const { Manifest, Styles } = AndroidConfig;
 const MIN_SDK_VERSION = 30;
 /** Most watches run 32-bit, and Google Play requires the 64-bit libraries beside those. */
 const ABIS = ['armeabi-v7a', 'arm64-v8a'];
-const SPLASH_ICON_SIZE_DP = 48;
 
 const withWatchManifest: ConfigPlugin = (config) =>
   withAndroidManifest(config, (modConfig) => {
@@ -47,7 +46,7 @@ const withWatchTheme: ConfigPlugin = (config) =>
   });
 
 /** Turns an Expo app into a Wear OS app. */
-export const withWearOs: ConfigPlugin<{ splashImage: string }> = (config, { splashImage }) =>
+export const withWearOs: ConfigPlugin = (config) =>
   withPlugins(config, [
     withWatchManifest,
     withWatchTheme,
@@ -55,8 +54,8 @@ export const withWearOs: ConfigPlugin<{ splashImage: string }> = (config, { spla
     [
       'expo-splash-screen',
       {
-        image: splashImage,
-        imageWidth: SPLASH_ICON_SIZE_DP,
+        // The `image` option draws on a 288 dp canvas, which a watch scales down to 90 dp.
+        android: { drawable: { icon: 'plugins/splash-icon.xml' } },
         backgroundColor: watchColors.background,
       },
     ],
