@@ -51,7 +51,7 @@ describe('createInputQueue', () => {
     expect(calls).toEqual(['handle', 'acknowledge 7']);
   });
 
-  it('acknowledges a heartbeat, which has no handler', () => {
+  it('acknowledges an input that has no handler', () => {
     const { monitorService } = setUpQueue();
 
     monitorService.sendEvent('onInput', { sequence: 3, input: { type: 'heartbeat' } });

@@ -19,7 +19,8 @@ describe('createScheduler', () => {
 
   it.each([
     ['deadline', 1],
-    ['heartbeat', 0],
+    ['heartbeat', 1],
+    ['clockChange', 0],
   ] as const)('calls the handler for a %s input %i times', (type, expectedCallCount) => {
     const { inputs, scheduler } = setUpScheduler();
     const handler = jest.fn();

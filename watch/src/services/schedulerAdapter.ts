@@ -10,7 +10,8 @@ export function createScheduler(
     setDeadline: (monotonicMs) => monitorService.setDeadline(monotonicMs),
     onDeadline: (handler) =>
       onInput((input) => {
-        if (input.type === 'deadline') handler();
+        // The handler sets the next deadline, so a heartbeat recovers from one that was lost.
+        if (input.type === 'deadline' || input.type === 'heartbeat') handler();
       }),
   };
 }
