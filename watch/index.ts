@@ -51,6 +51,8 @@ const runtime = createWatchRuntime({
   surfaces: createSurfaces(loadWatchSurfacesModule(), logger),
 });
 
+// JavaScript timers stop with the screen off, so the inputs drive the polling.
+onInput(() => void link.pollStatus());
 startDelivery();
 startLinkTask(
   { deviceLink, appRegistry: AppRegistry, appState: AppState },
