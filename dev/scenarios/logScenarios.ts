@@ -1,4 +1,4 @@
-import { MS_PER_DAY } from '~/domain/time';
+import { MS_PER_DAY, MS_PER_SEC } from '~/domain/time';
 import type { Simulation } from '../simulation';
 import type { Scenario } from './scenario';
 
@@ -20,28 +20,26 @@ function playEpisodes({ watch }: Simulation): void {
   }
 }
 
-function playCalmHour({ watch }: Simulation): void {
-  watch.runtime.startMonitoring();
-  watch.simulateHeartRate({ bpm: 72, durationSec: 1800 });
-  watch.simulateHeartRate({ bpm: 78, durationSec: 1800 });
+function stopForOneDay({ watch, timeline }: Simulation): void {
+  watch.runtime.stopMonitoring();
+  timeline.advanceBy(MS_PER_DAY);
 }
 
-function playCalmHourThenIdleDay(simulation: Simulation): void {
-  playCalmHour(simulation);
-  simulation.watch.runtime.stopMonitoring();
-  simulation.timeline.advanceBy(MS_PER_DAY);
+/** Time stands still in a scenario, so the watch answers only when the timeline is advanced. */
+function advanceTimeAfterDelete({ phone, timeline }: Simulation): void {
+  phone.runtime.onLogDelete(() => queueMicrotask(() => timeline.advanceBy(MS_PER_SEC)));
 }
 
 const phoneScenarios: Omit<Scenario, 'surface'>[] = [
   { name: 'log-empty', presses: ['Log'] },
-  { name: 'log-empty-today', setUp: playCalmHourThenIdleDay, presses: ['Log'] },
+  { name: 'log-empty-today', sampleDayCount: 1, setUp: stopForOneDay, presses: ['Log'] },
   {
     name: 'log-empty-day',
     sampleDayCount: 2,
     presses: ['Log', 'Tuesday 5 January, Not monitored'],
   },
-  { name: 'log-no-events', setUp: playCalmHour, presses: ['Log'] },
-  { name: 'log-busy-day', sampleDayCount: 6, presses: ['Log'] },
+  { name: 'log-no-events', settings: { limitBpm: 135 }, sampleDayCount: 2, presses: ['Log'] },
+  { name: 'log-busy-day', sampleDayCount: 7, presses: ['Log'] },
   {
     name: 'log-episodes',
     sampleDayCount: 1,
@@ -88,7 +86,12 @@ const phoneScenarios: Omit<Scenario, 'surface'>[] = [
     setUp: ({ link }) => link.setStatus('outOfRange'),
     presses: ['Log', 'Delete log', 'Everything', 'Delete everything'],
   },
-  { name: 'log-delete-done', sampleDayCount: 2, presses: ['Log', 'Delete log', 'Delete this day'] },
+  {
+    name: 'log-delete-done',
+    sampleDayCount: 2,
+    setUp: advanceTimeAfterDelete,
+    presses: ['Log', 'Delete log', 'Delete this day'],
+  },
   {
     name: 'log-delete-failed',
     sampleDayCount: 1,

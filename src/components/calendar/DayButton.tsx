@@ -10,7 +10,7 @@ import { DayStatusMark } from './DayStatusMark';
 import { WeekdayLabel } from './WeekdayLabel';
 
 /** Two digits at this scale still fit a seventh of a 320 dp screen. */
-const MAX_FONT_SCALE = 1.6;
+const MAX_FONT_SCALE = 1.4;
 
 interface DayButtonProps {
   date: LocalDate;

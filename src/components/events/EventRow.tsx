@@ -36,5 +36,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.xxs,
     rowGap: 2,
   },
-  texts: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  texts: { flexGrow: 1, flexBasis: '64%', gap: 2 },
 });

@@ -3,7 +3,7 @@ import type { Localizer } from '~/i18n/localizer';
 import type { Tone } from '~/theme/colors';
 import type { IconName } from '~/theme/icons';
 
-export const EVENT_STYLES: Record<EventType, { icon: IconName; tone: Tone }> = {
+const EVENT_STYLES: Record<EventType, { icon: IconName; tone: Tone }> = {
   nudge: { icon: 'notifications-outline', tone: 'warning' },
   alarm: { icon: 'alarm-outline', tone: 'alert' },
   snooze: { icon: 'moon-outline', tone: 'info' },
@@ -24,7 +24,7 @@ export interface EventRowView {
   detail: string | null;
 }
 
-export interface EventView extends EventRowView {
+interface EventView extends EventRowView {
   /** One word, for the watch. */
   shortLabel: string;
   bpm: number | null;

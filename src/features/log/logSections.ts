@@ -17,7 +17,7 @@ export interface LogEntry extends EventRowView {
 }
 
 /** One card of the list: an episode, or whatever happened between two episodes. */
-export interface LogSection {
+interface LogSection {
   id: string;
   /** Null between episodes. */
   title: string | null;

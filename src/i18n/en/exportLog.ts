@@ -5,7 +5,7 @@ export const exportLog = {
   formatLabel: 'File type',
   formats: {
     csv: { title: 'CSV', body: 'One table that opens in a spreadsheet' },
-    zip: { title: 'Zip', body: 'A table for each day, plus daily totals and recovery times' },
+    zip: { title: 'Zip', body: 'Daily tables, totals and recovery times' },
   },
   largeCsvNote: 'A table this long may not fit in a spreadsheet. Zip splits it by day.',
   confirm: { day: 'Export this day', all: 'Export everything' },

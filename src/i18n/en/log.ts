@@ -21,7 +21,7 @@ export const log = {
     titleToday: 'Nothing recorded today',
     bodyToday: 'Readings appear here while monitoring is on and your watch is in reach.',
     titlePast: 'Nothing recorded on this day',
-    bodyPast: 'The calendar shows which days have readings.',
+    bodyPast: 'The calendar marks the days with readings.',
     action: 'Open the calendar',
   },
   emptyLog: {

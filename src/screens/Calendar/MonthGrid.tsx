@@ -23,22 +23,27 @@ export function MonthGrid({ monthStart, lastMonthStart, onSelect }: MonthGridPro
         const isSelected = date === monthStart;
         const label = formatDate(date, 'month');
         return (
-          <Touchable
-            key={date}
-            role="radio"
-            aria-label={label}
-            aria-checked={isSelected}
-            disabled={date > lastMonthStart}
-            onPress={() => onSelect(date)}
-            style={[
-              styles.month,
-              { backgroundColor: isSelected ? colors.accent : colors.surfaceMuted },
-            ]}
-          >
-            <AppText variant="secondary" weight="semibold" color={isSelected ? 'onAccent' : 'text'}>
-              {label}
-            </AppText>
-          </Touchable>
+          <View key={date} style={styles.cell}>
+            <Touchable
+              role="radio"
+              aria-label={label}
+              aria-checked={isSelected}
+              disabled={date > lastMonthStart}
+              onPress={() => onSelect(date)}
+              style={[
+                styles.month,
+                { backgroundColor: isSelected ? colors.accent : colors.surfaceMuted },
+              ]}
+            >
+              <AppText
+                variant="secondary"
+                weight="semibold"
+                color={isSelected ? 'onAccent' : 'text'}
+              >
+                {label}
+              </AppText>
+            </Touchable>
+          </View>
         );
       })}
     </View>
@@ -46,12 +51,7 @@ export function MonthGrid({ monthStart, lastMonthStart, onSelect }: MonthGridPro
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, paddingBottom: spacing.sm },
-  month: {
-    flexGrow: 1,
-    minWidth: '48%',
-    alignItems: 'center',
-    paddingHorizontal: spacing.xs,
-    borderRadius: radii.control,
-  },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.xxs },
+  cell: { flexGrow: 1, minWidth: '50%', padding: spacing.xxs },
+  month: { alignItems: 'center', paddingHorizontal: spacing.xs, borderRadius: radii.control },
 });

@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '~/components/cards/Banner';
 import { Button } from '~/components/controls/Button';
 import { LogScopePicker } from '~/components/events/LogScopePicker';
@@ -9,6 +10,7 @@ import { listDeleteNotes } from '~/features/deleteLog/presentation';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { usePhoneRuntime, usePhoneState } from '~/state/phoneContext';
 import { useLogHistory } from '~/state/useLogHistory';
+import { spacing } from '~/theme/tokens';
 import { NoteRow } from './NoteRow';
 
 interface DeleteConfirmationProps {
@@ -45,9 +47,11 @@ export function DeleteConfirmation({ date, onDeleted, onClose }: DeleteConfirmat
         scope={scope}
         onChange={setScope}
       />
-      {listDeleteNotes(scope, todayDate, settings, localizer).map((note) => (
-        <NoteRow key={note.icon} {...note} />
-      ))}
+      <View style={styles.notes}>
+        {listDeleteNotes(scope, todayDate, settings, localizer).map((note) => (
+          <NoteRow key={note.icon} {...note} />
+        ))}
+      </View>
       {hasFailed && (
         <Banner
           icon="alert-circle-outline"
@@ -64,3 +68,7 @@ export function DeleteConfirmation({ date, onDeleted, onClose }: DeleteConfirmat
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  notes: { gap: spacing.xs, padding: spacing.xxs },
+});

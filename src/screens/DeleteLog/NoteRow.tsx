@@ -17,6 +17,6 @@ export function NoteRow({ icon, text }: { icon: IconName; text: string }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.xs, paddingHorizontal: spacing.xxs },
+  row: { flexDirection: 'row', gap: spacing.xs },
   text: { flex: 1 },
 });

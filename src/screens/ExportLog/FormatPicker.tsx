@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { RadioRow } from '~/components/controls/RadioRow';
-import { ListGroup } from '~/components/lists/ListGroup';
+import { StyleSheet, View } from 'react-native';
+import { SegmentedControl } from '~/components/controls/SegmentedControl';
+import { AppText } from '~/components/primitives/AppText';
 import type { ExportFormat } from '~/services/export/exportFormats';
+import { spacing } from '~/theme/tokens';
 
-const OPTIONS: ExportFormat[] = ['csv', 'zip'];
+const FORMATS: ExportFormat[] = ['csv', 'zip'];
 
 interface FormatPickerProps {
   format: ExportFormat;
@@ -14,18 +15,21 @@ interface FormatPickerProps {
 export function FormatPicker({ format, onChange }: FormatPickerProps) {
   const { t } = useTranslation();
   return (
-    <View role="radiogroup" aria-label={t('exportLog.formatLabel')}>
-      <ListGroup>
-        {OPTIONS.map((option) => (
-          <RadioRow
-            key={option}
-            title={t(`exportLog.formats.${option}.title`)}
-            subtitle={t(`exportLog.formats.${option}.body`)}
-            isSelected={option === format}
-            onSelect={() => onChange(option)}
-          />
-        ))}
-      </ListGroup>
+    <View style={styles.picker}>
+      <SegmentedControl
+        label={t('exportLog.formatLabel')}
+        options={FORMATS.map((value) => ({ value, label: t(`exportLog.formats.${value}.title`) }))}
+        value={format}
+        onChange={onChange}
+      />
+      <AppText variant="secondary" color="textMuted" aria-live="polite" style={styles.description}>
+        {t(`exportLog.formats.${format}.body`)}
+      </AppText>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  picker: { gap: spacing.xs, paddingBottom: spacing.xs },
+  description: { textAlign: 'center' },
+});
