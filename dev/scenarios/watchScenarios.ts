@@ -61,6 +61,13 @@ const liveScenarios: WatchScenario[] = [
       watch.simulateHeartRate({ bpm: 84, durationSec: 5 });
     },
   },
+  {
+    name: 'watch-live-start-blocked',
+    setUp: ({ watch }) => {
+      watch.runtime.startMonitoring();
+      watch.services.foregroundService.setStatus('blocked');
+    },
+  },
   { name: 'watch-live-storage-problem', setUp: failStorage },
   { name: 'watch-live-disclaimer', isFreshInstall: true },
   {
@@ -84,6 +91,14 @@ const liveScenarios: WatchScenario[] = [
       monitorHeartRate(watch, 82);
       watch.services.display.setScreenState('ambient');
     },
+  },
+  {
+    name: 'watch-live-crash',
+    setUp: ({ watch }) => {
+      monitorHeartRate(watch, 82);
+      watch.services.localeSource.getLanguageTag = () => 'invalid tag';
+    },
+    expectedError: 'RangeError',
   },
 ];
 
@@ -118,9 +133,7 @@ const quickSettingsScenarios: WatchScenario[] = [
 ];
 
 export const watchScenarios: Scenario[] = [
-  liveScenarios,
-  dayLogScenarios,
-  quickSettingsScenarios,
-].flatMap((scenarios, watchPageIndex) =>
-  scenarios.map((scenario) => ({ ...scenario, surface: 'watch', watchPageIndex })),
-);
+  ...liveScenarios,
+  ...dayLogScenarios.map((scenario) => ({ ...scenario, watchPageIndex: 1 })),
+  ...quickSettingsScenarios.map((scenario) => ({ ...scenario, watchPageIndex: 2 })),
+].map((scenario) => ({ ...scenario, surface: 'watch' }));

@@ -20,6 +20,7 @@ export const watch = {
   },
   dayLog: {
     empty: 'No events today',
+    emptyHint: 'Your day appears here as Lento measures.',
   },
   quickSettings: {
     limit: 'Limit',
@@ -42,8 +43,8 @@ export const watch = {
     },
     writeFailed: {
       tag: 'Not saving',
-      message: 'Couldn’t save on this watch. Alerts still work.',
+      message: 'Couldn’t save on this watch. Alerts aren’t affected.',
     },
   },
-  crash: 'This screen couldn’t be shown. Alerts still work.',
+  crash: 'This screen couldn’t be shown. Alerts aren’t affected.',
 } as const;

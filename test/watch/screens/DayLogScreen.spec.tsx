@@ -13,6 +13,16 @@ describe('DayLogScreen', () => {
     expect(screen.getByText('No events today')).toBeOnTheScreen();
   });
 
+  it('keeps the graph on a day that has readings but no events', async () => {
+    const watch = createTestWatch({}, { startTime: '2027-01-09T23:59:00Z' });
+    watch.simulateHeartRate({ bpm: 72, durationSec: 120 });
+
+    await renderWatch(watch, { page: 'dayLog' });
+
+    expect(screen.getByText('No events today')).toBeOnTheScreen();
+    expect(screen.getByRole('img', { name: /72/ })).toBeOnTheScreen();
+  });
+
   it('lists the type, rate and time of each event, newest first', async () => {
     const watch = createTestWatch();
     watch.simulateHeartRate({ bpm: 110, durationSec: 60 });
@@ -56,6 +66,8 @@ describe('DayLogScreen', () => {
 
     await renderWatch(watch, { page: 'dayLog' });
 
-    expect(screen.getByText('Couldn’t save on this watch. Alerts still work.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Couldn’t save on this watch. Alerts aren’t affected.'),
+    ).toBeOnTheScreen();
   });
 });

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps, type SharedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { createArc } from '~/components/charts/arc';
@@ -29,15 +29,17 @@ export function ScrollIndicator({ offset, maxOffset }: ScrollIndicatorProps) {
   }));
 
   return (
-    <Svg width={size} height={size} style={styles.indicator} aria-hidden>
-      <Path {...pathProps} stroke={colors.border} />
-      <AnimatedPath
-        {...pathProps}
-        stroke={colors.textMuted}
-        strokeDasharray={[thumbLength, 2 * length]}
-        animatedProps={thumbProps}
-      />
-    </Svg>
+    <View style={styles.indicator} aria-hidden>
+      <Svg width={size} height={size}>
+        <Path {...pathProps} stroke={colors.border} />
+        <AnimatedPath
+          {...pathProps}
+          stroke={colors.textMuted}
+          strokeDasharray={[thumbLength, 2 * length]}
+          animatedProps={thumbProps}
+        />
+      </Svg>
+    </View>
   );
 }
 

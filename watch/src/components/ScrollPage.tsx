@@ -1,6 +1,7 @@
 import { useRef, type ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import Animated from 'react-native-reanimated';
+import { BottomFade } from './BottomFade';
 import { ScrollIndicator } from './ScrollIndicator';
 import { usePageScroll } from './usePageScroll';
 
@@ -25,6 +26,7 @@ export function ScrollPage({ isSelected, contentStyle, children }: ScrollPagePro
       >
         {children}
       </Animated.ScrollView>
+      {maxOffset > 0 && <BottomFade />}
       {maxOffset > 0 && <ScrollIndicator offset={offset} maxOffset={maxOffset} />}
     </>
   );

@@ -8,7 +8,7 @@ import { useScreenScale } from '../hooks/useDiameter';
 const VARIANTS = {
   numeral: { fontSize: 52, weight: 'regular' },
   clock: { fontSize: 34, weight: 'light' },
-  value: { fontSize: 20, weight: 'semibold' },
+  value: { fontSize: 19, weight: 'semibold' },
   label: { fontSize: 14, weight: 'semibold' },
   body: { fontSize: 13, weight: 'regular' },
   detail: { fontSize: 12, weight: 'regular' },

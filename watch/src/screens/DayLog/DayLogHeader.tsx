@@ -30,12 +30,12 @@ export function DayLogHeader({ onLayout }: { onLayout: (event: LayoutChangeEvent
       <WatchText variant="label" role="heading">
         {t('common.today')}
       </WatchText>
+      <CompactDayGraph {...graphSource} height={GRAPH_HEIGHT_DP * scale} />
       {storageProblem !== null && (
         <WatchText variant="detail" color="warningText">
           {t(`watch.storage.${storageProblem}.message`)}
         </WatchText>
       )}
-      <CompactDayGraph {...graphSource} height={GRAPH_HEIGHT_DP * scale} />
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, type FlatList } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { spacing } from '~/theme/tokens';
+import { Prompt } from '../../components/Prompt';
 import { ScrollIndicator } from '../../components/ScrollIndicator';
 import { usePageScroll } from '../../components/usePageScroll';
 import { WatchText } from '../../components/WatchText';
@@ -20,12 +21,19 @@ export function DayLogScreen({ isSelected }: { isSelected: boolean }) {
   const { t } = useTranslation();
   const rowHeight = Math.round(ROW_HEIGHT_DP * useScreenScale());
   const events = useVisibleState((state) => state.events);
+  const hasReadings = useVisibleState((state) => state.buckets.some((bucket) => bucket !== null));
   const eventsNewestFirst = useMemo(() => [...events].reverse(), [events]);
   const [headerHeight, setHeaderHeight] = useState(0);
   const listRef = useRef<FlatList>(null);
   const { offset, maxOffset, scrollProps } = usePageScroll(isSelected, (nextOffset) =>
     listRef.current?.scrollToOffset({ offset: nextOffset, animated: false }),
   );
+
+  if (events.length === 0 && !hasReadings) {
+    return (
+      <Prompt icon="pulse" title={t('watch.dayLog.empty')} message={t('watch.dayLog.emptyHint')} />
+    );
+  }
 
   return (
     <>

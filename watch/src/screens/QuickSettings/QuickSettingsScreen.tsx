@@ -52,8 +52,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'space-between',
     gap: 2,
-    paddingTop: '17.5%',
-    paddingBottom: '5%',
+    paddingTop: '17%',
+    paddingBottom: '5.5%',
     paddingHorizontal: '7.5%',
   },
 });

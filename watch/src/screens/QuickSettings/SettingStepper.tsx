@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { StepperButton } from '~/components/primitives/StepperButton';
 import { NUMERIC_SETTINGS } from '~/domain/settings';
 import { useLocalizer } from '~/hooks/useLocalizer';
+import { MIN_TOUCH_TARGET_DP } from '~/theme/tokens';
 import { WatchText } from '../../components/WatchText';
 import { presentStepper, type QuickSetting } from '../../features/quickSettings/presentation';
 import { useVisibleState } from '../../state/useVisibleState';
@@ -41,15 +42,15 @@ export function SettingStepper({ setting }: { setting: QuickSetting }) {
         <WatchText variant="detail" color="textMuted">
           {title}
         </WatchText>
-        <WatchText variant="value">
-          {shownValue}
-          {unit !== undefined && <WatchText variant="detail"> {unit}</WatchText>}
-        </WatchText>
         {detail !== undefined && (
           <WatchText variant="detail" color="accent">
             {detail}
           </WatchText>
         )}
+        <WatchText variant="value">
+          {shownValue}
+          {unit !== undefined && <WatchText variant="detail"> {unit}</WatchText>}
+        </WatchText>
       </View>
       <StepperButton direction="increase" {...buttonProps} />
     </View>
@@ -58,5 +59,6 @@ export function SettingStepper({ setting }: { setting: QuickSetting }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  texts: { flex: 1 },
+  // The adaptive limit's third line overflows upward, into the free top of the screen.
+  texts: { flex: 1, maxHeight: MIN_TOUCH_TARGET_DP, justifyContent: 'flex-end' },
 });

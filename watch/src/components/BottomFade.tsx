@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { useColors } from '~/hooks/useColors';
+import { useDiameter } from '../hooks/useDiameter';
+
+const HEIGHT_DP = 22;
+
+/** Fades scrolling content out before it passes under the page indicator. */
+export function BottomFade() {
+  const { background } = useColors();
+  const width = useDiameter();
+  return (
+    <View style={styles.fade} aria-hidden>
+      <Svg width={width} height={HEIGHT_DP}>
+        <Defs>
+          <LinearGradient id="bottomFade" x1={0} y1={0} x2={0} y2={1}>
+            <Stop offset={0} stopColor={background} stopOpacity={0} />
+            <Stop offset={0.55} stopColor={background} />
+          </LinearGradient>
+        </Defs>
+        <Rect width={width} height={HEIGHT_DP} fill="url(#bottomFade)" />
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fade: { position: 'absolute', bottom: 0, pointerEvents: 'none' },
+});
