@@ -1,3 +1,4 @@
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { BrowserContext, Page } from 'playwright-core';
 import type { Scenario } from '../../dev/scenarios/scenario';
@@ -8,6 +9,7 @@ import type { Variant } from './variants';
 /** The first load also waits for Metro to build the bundle. */
 const LOAD_TIMEOUT_MS = 300_000;
 const ANIMATION_DURATION_MS = 500;
+const PIXELS_PER_DP = 2;
 
 interface CaptureOptions {
   serverUrl: string;
@@ -62,6 +64,15 @@ async function applyVariant(page: Page, scenario: Scenario, variant: Variant): P
   if (textScale) await scaleText(page, textScale);
 }
 
+/** Unlike `page.screenshot`, this does not wait for the fonts, which the splash scenario withholds. */
+async function saveScreenshot(page: Page, filePath: string): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  const { width, height } = await page.evaluate(() => ({ width: innerWidth, height: innerHeight }));
+  const clip = { x: 0, y: 0, width, height, scale: PIXELS_PER_DP };
+  const { data } = await session.send('Page.captureScreenshot', { clip });
+  await writeFile(filePath, data, 'base64');
+}
+
 /** Writes one PNG per variant, and returns the errors that the page or the capture raised. */
 export async function captureScenario(
   context: BrowserContext,
@@ -89,9 +100,10 @@ export async function captureScenario(
       .waitFor({ state: 'hidden' });
     for (const variant of variants) {
       await applyVariant(page, scenario, variant);
-      await page.screenshot({
-        path: path.join(outputDirectory, `${scenario.name}.${variant.name}.png`),
-      });
+      await saveScreenshot(
+        page,
+        path.join(outputDirectory, `${scenario.name}.${variant.name}.png`),
+      );
     }
   } catch (error) {
     errors.push(String(error));

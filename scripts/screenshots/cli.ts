@@ -1,3 +1,4 @@
+import { mkdir } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 import { SCENARIOS } from '../../dev/scenarios';
 import { runCommand } from '../../dev/runCommand';
@@ -19,8 +20,9 @@ const { values: options, positionals } = parseArgs({
 });
 
 async function captureScenarios(serverUrl: string, outputDirectory: string): Promise<void> {
+  await mkdir(outputDirectory, { recursive: true });
   const browser = await launchBrowser();
-  const context = await browser.newContext({ deviceScaleFactor: 2 });
+  const context = await browser.newContext();
   for (const scenario of SCENARIOS.filter(({ name }) => name.startsWith(options.only))) {
     const variants = VARIANTS[scenario.surface].filter(
       ({ name }) => name === (options.variant ?? name),
