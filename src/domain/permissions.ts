@@ -6,7 +6,7 @@ export function listMissingPermissions(
   permissions: WatchPermissions,
   settings: Settings,
 ): PermissionName[] {
-  const needsSteps = settings.activityAware;
+  const needsSteps = settings.activityAware || settings.isTriggeredSamplingEnabled;
   return PERMISSION_NAMES.filter(
     (name) => permissions[name] !== 'granted' && (name !== 'steps' || needsSteps),
   );

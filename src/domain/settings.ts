@@ -35,6 +35,7 @@ export const settingsSchema = z.object({
   nudgeOutput: z.enum(OUTPUT_MODES).default('vibrate'),
   alarmOutput: z.enum(OUTPUT_MODES).default('vibrate'),
   samplingMode: z.enum(SAMPLING_MODES).default('balanced'),
+  isTriggeredSamplingEnabled: z.boolean().default(false),
   adaptiveLimit: z.boolean().default(false),
   adaptiveOffsetBpm: createNumericSchema('adaptiveOffsetBpm'),
   activityAware: z.boolean().default(false),

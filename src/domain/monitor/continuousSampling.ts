@@ -1,6 +1,7 @@
 import { isEscalating, type Phase } from '../status';
 import { MS_PER_MIN } from '../time';
 import type { Observation } from './observation';
+import { TRIGGERED_CONTINUOUS_TIMEOUT_MS } from './triggeredSampling';
 
 const NEAR_LIMIT_BAND_BPM = 10;
 const CONTINUOUS_TIMEOUT_MS = 2 * MS_PER_MIN;
@@ -24,6 +25,9 @@ export function advanceContinuousSampling(
   if (previous === null || observation.wasSignalLost) return null;
 
   const { monotonicMs } = observation.input.now;
-  const endMs = previous.endMs ?? monotonicMs + CONTINUOUS_TIMEOUT_MS;
+  const timeoutMs = observation.settings.isTriggeredSamplingEnabled
+    ? TRIGGERED_CONTINUOUS_TIMEOUT_MS
+    : CONTINUOUS_TIMEOUT_MS;
+  const endMs = previous.endMs ?? monotonicMs + timeoutMs;
   return monotonicMs < endMs ? { endMs } : null;
 }

@@ -5,6 +5,7 @@ import { advanceContinuousSampling, type ContinuousSampling } from './continuous
 import type { Observation } from './observation';
 import { WINDOW_PERIOD_MS } from './samplingPeriod';
 import { advanceWindow, getWindowEndMs, type SamplingWindow } from './samplingWindow';
+import { advancePause, type SamplingPause } from './triggeredSampling';
 
 /** When the monitor needs readings. It exists only while monitoring runs. */
 export interface SamplingState {
@@ -13,11 +14,13 @@ export interface SamplingState {
   nextWindowMs: number;
   window: SamplingWindow | null;
   continuous: ContinuousSampling | null;
+  /** Null while readings are needed. */
+  pause: SamplingPause | null;
 }
 
 interface SamplingContext {
   phase: Phase;
-  /** A snooze has just ended or the watch was just put on, so a window opens at once. */
+  /** Alerts have just resumed or the watch was just put on, so a window opens at once. */
   isResuming: boolean;
 }
 
@@ -38,25 +41,23 @@ export function advanceSampling(
   if (phase === 'off') return null;
 
   const { monotonicMs } = observation.input.now;
-  const { gridStartMs, nextWindowMs, window, continuous } = previous ?? {
-    gridStartMs: monotonicMs,
-    nextWindowMs: monotonicMs,
-    window: null,
-    continuous: null,
-  };
-  const isWindowDue = isResuming || monotonicMs >= nextWindowMs;
-  return {
-    gridStartMs,
-    nextWindowMs: getNextWindowMs(gridStartMs, monotonicMs, observation.settings.samplingMode),
-    window: isWindowDue
-      ? { startMs: monotonicMs, readingCount: 0 }
-      : window && advanceWindow(window, observation),
-    continuous: advanceContinuousSampling(continuous, phase, observation),
-  };
+  const gridStartMs = previous?.gridStartMs ?? monotonicMs;
+  const nextWindowMs = getNextWindowMs(gridStartMs, monotonicMs, observation.settings.samplingMode);
+  const window = previous?.window ? advanceWindow(previous.window, observation) : null;
+  const continuous = advanceContinuousSampling(previous?.continuous ?? null, phase, observation);
+  const pause = window || continuous ? null : advancePause(previous?.pause ?? null, observation);
+
+  const isScheduledWindowDue = previous === null || monotonicMs >= previous.nextWindowMs;
+  const isExtraWindowDue = monotonicMs >= (pause?.extraWindowMs ?? Infinity);
+  if (isScheduledWindowDue || isExtraWindowDue || isResuming) {
+    const newWindow = { startMs: monotonicMs, readingCount: 0 };
+    return { gridStartMs, nextWindowMs, window: newWindow, continuous, pause: null };
+  }
+  return { gridStartMs, nextWindowMs, window, continuous, pause };
 }
 
 export function needsReadings(sampling: SamplingState): boolean {
-  return sampling.window !== null || sampling.continuous !== null;
+  return sampling.pause === null;
 }
 
 export function getSamplingDeadline(sampling: SamplingState, isActive: boolean): number | null {
@@ -64,5 +65,6 @@ export function getSamplingDeadline(sampling: SamplingState, isActive: boolean):
     sampling.nextWindowMs,
     sampling.window && getWindowEndMs(sampling.window, isActive),
     sampling.continuous?.endMs ?? null,
+    sampling.pause?.extraWindowMs ?? null,
   ]);
 }
