@@ -22,6 +22,8 @@ export const CompactDayGraph = memo(function CompactDayGraph({
   const { width, onLayout } = useLayoutWidth();
   const view = presentDayGraph(source, useLocalizer());
   const scales = createPlotScales(view, width, height - MARKER_SIZE_DP);
+  // Without a legend, a band over all the time before the first reading looks like a blank panel.
+  const gaps = view.gaps.filter((gap) => gap.min > 0);
 
   return (
     <View
@@ -33,7 +35,7 @@ export const CompactDayGraph = memo(function CompactDayGraph({
     >
       {width > 0 && (
         <Svg width={width} height={height}>
-          <GapBands gaps={view.gaps} scales={scales} />
+          <GapBands gaps={gaps} scales={scales} />
           <DayGraphMarks view={view} scales={scales} markerSize={MARKER_SIZE_DP} />
         </Svg>
       )}
