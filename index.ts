@@ -34,6 +34,8 @@ import { loadHealthStoreModule } from './modules/health-store';
 import { loadHomeWidgetModule } from './modules/home-widget';
 import { loadTipBillingModule } from './modules/tip-billing';
 
+const LINK_POLL_INTERVAL_MS = 5000;
+
 const deviceClock = loadDeviceClockModule();
 const deviceLink = loadDeviceLinkModule();
 const shared = createSharedServices({
@@ -75,6 +77,8 @@ startLinkTask({ deviceLink, appRegistry: AppRegistry, appState: AppState }, logg
 void registerBackgroundTask({ taskManager, backgroundTask }, logger, syncAndFlush);
 AppState.addEventListener('change', resumeIfActive);
 resumeIfActive();
+// Timers pause in the background, so this never wakes the phone.
+setInterval(() => void link.pollStatus(), LINK_POLL_INTERVAL_MS);
 
 const linkSource = createLinkSource(Linking);
 registerRootComponent(() => createElement(PhoneApp, { runtime, linkSource }));

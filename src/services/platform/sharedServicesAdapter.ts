@@ -17,13 +17,14 @@ interface SharedLibraries {
 /** Creates the services that are the same on the phone and the watch. */
 export function createSharedServices(libraries: SharedLibraries) {
   const logger = createLogger(libraries.console);
+  const clock = createClock(libraries.deviceClock);
   return {
     logger,
-    clock: createClock(libraries.deviceClock),
+    clock,
     idGenerator: { createUuid: libraries.crypto.randomUUID },
     localeSource: createLocaleSource(libraries.localization),
     storage: createMmkvStorage(libraries.mmkv),
-    link: createDeviceLink(libraries.deviceLink, logger),
+    link: createDeviceLink(libraries.deviceLink, clock, logger),
     remoteLauncher: createRemoteLauncher(libraries.deviceLink, logger),
   };
 }

@@ -1,10 +1,19 @@
+import { MS_PER_SEC } from '~/domain/time';
 import type { DeviceLinkModule, InboxMessage, Peer } from '../../../modules/device-link';
+import type { Clock } from '../platform/clock';
 import { createEmitter } from '../platform/emitter';
 import type { Logger } from '../platform/logger';
 import type { ConnectionStatus, DeviceLink } from './pushChannel';
 
+const STATUS_MAX_AGE_MS = 15 * MS_PER_SEC;
+
 interface NativeDeviceLink extends DeviceLink {
-  /** Refreshes the connection status, then passes every message in the inbox to the handlers. */
+  /**
+   * Queries the status if it is `STATUS_MAX_AGE_MS` old. Call it regularly: no event is certain to
+   * follow a failed query, or a peer's move between Google's relay and Bluetooth.
+   */
+  pollStatus: () => Promise<void>;
+  /** Refreshes the status, passes the inbox to the handlers, and waits until replies are sent. */
   receiveMessages: () => Promise<void>;
 }
 
@@ -17,12 +26,16 @@ function getStatusFromPeers(peers: Peer[]): ConnectionStatus {
 
 export function createDeviceLink(
   deviceLink: Pick<DeviceLinkModule, 'listPeers' | 'sendMessage' | 'peekMessage' | 'removeMessage'>,
+  clock: Clock,
   logger: Logger,
 ): NativeDeviceLink {
   const messages = createEmitter<InboxMessage>();
   const statusChanges = createEmitter<ConnectionStatus>();
   let status: ConnectionStatus = 'checking';
+  let statusExpiryMs = 0;
   let pendingUpdate = Promise.resolve();
+  /** The native module sends in call order, so every earlier send settles before this one. */
+  let latestSend = Promise.resolve();
 
   /** Runs one update at a time, so that no message is handled twice and no old status wins. */
   function enqueueUpdate(runUpdate: () => Promise<void>): Promise<void> {
@@ -41,11 +54,14 @@ export function createDeviceLink(
     }
   }
 
-  async function refreshStatus(): Promise<void> {
-    const nextStatus = await queryStatus();
-    if (nextStatus === status) return;
-    status = nextStatus;
-    statusChanges.emit(status);
+  function refreshStatus(): Promise<void> {
+    statusExpiryMs = clock.getNow().monotonicMs + STATUS_MAX_AGE_MS;
+    return enqueueUpdate(async () => {
+      const nextStatus = await queryStatus();
+      if (nextStatus === status) return;
+      status = nextStatus;
+      statusChanges.emit(status);
+    });
   }
 
   /** A message whose handler throws counts as handled, or it would block the inbox forever. */
@@ -69,15 +85,21 @@ export function createDeviceLink(
   return {
     async send(topic, payload) {
       try {
-        await deviceLink.sendMessage(topic, payload);
+        latestSend = deviceLink.sendMessage(topic, payload);
+        await latestSend;
       } catch (error) {
-        await enqueueUpdate(refreshStatus);
+        await refreshStatus();
         throw error;
       }
     },
     async receiveMessages() {
-      await enqueueUpdate(refreshStatus);
+      await refreshStatus();
       await enqueueUpdate(drainInbox);
+      // Android may freeze a process without a screen once its headless task has finished.
+      await Promise.allSettled([latestSend]);
+    },
+    async pollStatus() {
+      if (clock.getNow().monotonicMs >= statusExpiryMs) await refreshStatus();
     },
     onMessage: (handler) => messages.subscribe(({ topic, payload }) => handler(topic, payload)),
     getConnectionStatus: () => status,

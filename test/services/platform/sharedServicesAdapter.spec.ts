@@ -3,7 +3,7 @@ import { createFakeDeviceLinkModule } from '../../support/createFakeDeviceLinkMo
 
 function createTestServices() {
   const libraries = {
-    deviceClock: { readClocks: jest.fn() },
+    deviceClock: { readClocks: () => ({ epochMs: 0, utcOffsetMs: 0, elapsedRealtimeMs: 0 }) },
     deviceLink: createFakeDeviceLinkModule(),
     crypto: { randomUUID: () => '7b1e0c52-3f0a-4c57-9d0e-5a6f1c2b8e44' },
     localization: { getLocales: jest.fn(), getCalendars: jest.fn() },

@@ -1,5 +1,8 @@
+import { setImmediate } from 'node:timers/promises';
 import { createDeviceLink } from '~/services/sync/deviceLinkAdapter';
+import { createFakeClock } from '../../../dev/clock-fake';
 import { createFakeLogger } from '../../../dev/platform-fake';
+import { createTimeline } from '../../../dev/timeline';
 import type { Peer } from '../../../modules/device-link';
 import {
   createFakeDeviceLinkModule,
@@ -14,10 +17,11 @@ const BATCH_MESSAGE = { id: '2', topic: 'batch:events', payload: 'second' };
 function createTestLink(peers?: Peer[]) {
   const nativeModule = createFakeDeviceLinkModule(peers);
   const logger = createFakeLogger();
-  const link = createDeviceLink(nativeModule, logger);
+  const timeline = createTimeline(0);
+  const link = createDeviceLink(nativeModule, createFakeClock(timeline), logger);
   const handleMessage = jest.fn();
   link.onMessage(handleMessage);
-  return { link, nativeModule, logger, handleMessage };
+  return { link, nativeModule, timeline, logger, handleMessage };
 }
 
 describe('connection status', () => {
@@ -93,6 +97,23 @@ describe('connection status', () => {
 
     expect(link.getConnectionStatus()).toBe('outOfRange');
   });
+
+  it.each([
+    ['outOfRange', 14_999],
+    ['connected', 15_000],
+  ])(
+    'is %s when polled %i ms after a peer returned without an event',
+    async (expectedStatus, elapsedMs) => {
+      const { link, nativeModule, timeline } = createTestLink([DISTANT_PEER]);
+      await link.receiveMessages();
+      nativeModule.listPeers.mockResolvedValue([NEARBY_PEER]);
+      timeline.advanceBy(elapsedMs);
+
+      await link.pollStatus();
+
+      expect(link.getConnectionStatus()).toBe(expectedStatus);
+    },
+  );
 });
 
 describe('send', () => {
@@ -142,6 +163,26 @@ describe('inbox', () => {
 
     expect(handleMessage).toHaveReturnedWith(1);
     expect(nativeModule.inbox).toEqual([]);
+  });
+
+  it('finishes only after the reply to a message has been sent', async () => {
+    const { link, nativeModule, handleMessage } = createTestLink();
+    const handleSendEnd = jest.fn();
+    nativeModule.sendMessage.mockImplementation(() => setImmediate().then(handleSendEnd));
+    handleMessage.mockImplementation(() => link.send('batch:ack', '{}'));
+    nativeModule.inbox = [BATCH_MESSAGE];
+
+    await link.receiveMessages();
+
+    expect(handleSendEnd).toHaveBeenCalledTimes(1);
+  });
+
+  it('finishes after a failed send', async () => {
+    const { link, nativeModule } = createTestLink();
+    nativeModule.sendMessage.mockRejectedValue(new Error('No nearby peer'));
+    await Promise.allSettled([link.send('batch:ack', '{}')]);
+
+    await expect(link.receiveMessages()).resolves.toBeUndefined();
   });
 
   it('continues after a handler throws', async () => {
