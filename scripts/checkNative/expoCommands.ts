@@ -4,6 +4,9 @@ import path from 'node:path';
 import { z } from 'zod';
 import { getRepositoryPath } from './sourceFiles';
 
+/** React Native ships the Linux build of the Hermes compiler for x64 only. */
+const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
+
 const expoModulesSchema = z.object({
   modules: z.array(
     z.object({
@@ -36,12 +39,15 @@ export function prebuildApp(appDirectory: string): void {
   runExpo('cli', ['prebuild', '--platform', 'android', '--no-install'], appDirectory);
 }
 
-/** Exports the app to its `dist` directory and returns the sources of its bundle. */
+/**
+ * Exports the app to its `dist` directory and returns the sources of its bundle. Compiling it to
+ * bytecode, where the host can, finds syntax that Hermes rejects.
+ */
 export function exportBundle(appDirectory: string): string[] {
-  // Bytecode does not change the sources, and its compiler is not available on every host.
+  const bytecodeArgs = HAS_HERMES_COMPILER ? [] : ['--no-bytecode'];
   runExpo(
     'cli',
-    ['export', '--platform', 'android', '--no-bytecode', '--source-maps'],
+    ['export', '--platform', 'android', '--source-maps', ...bytecodeArgs],
     appDirectory,
   );
   const bundleDirectory = path.join(appDirectory, 'dist/_expo/static/js/android');
