@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MS_PER_DAY, MS_PER_MIN } from './time';
 
 /** The default and range of each numeric setting. Every value is an integer and steps by 1. */
 export const NUMERIC_SETTINGS = {
@@ -25,6 +26,13 @@ function createNumericSchema(name: NumericSettingName) {
   return z.int().min(min).max(max).default(defaultValue);
 }
 
+/** Minutes after 00:00 on the local clock. */
+const timeOfDaySchema = z
+  .int()
+  .nonnegative()
+  .lt(MS_PER_DAY / MS_PER_MIN);
+const optionalTimestampSchema = z.int().nonnegative().nullable().default(null);
+
 /** Validates settings and fills each missing field with its default. */
 export const settingsSchema = z.object({
   limitBpm: createNumericSchema('limitBpm'),
@@ -42,8 +50,19 @@ export const settingsSchema = z.object({
   activityMarginBpm: createNumericSchema('activityMarginBpm'),
   activityExtraDelaySec: createNumericSchema('activityExtraDelaySec'),
   dailyBudgetMin: createNumericSchema('dailyBudgetMin'),
+  quietHours: z
+    .object({ startMin: timeOfDaySchema, endMin: timeOfDaySchema })
+    .nullable()
+    .default(null),
+  alertsMutedUntil: optionalTimestampSchema,
+  isAlarmEnabled: z.boolean().default(true),
+  isHysteresisEnabled: z.boolean().default(false),
+  statusVibrations: z
+    .object({ recovery: z.boolean(), budget: z.boolean() })
+    .default({ recovery: false, budget: false }),
+  reducedLimitDate: z.iso.date().nullable().default(null),
   healthSync: z.boolean().default(false),
-  disclaimerAcceptedAt: z.int().nonnegative().nullable().default(null),
+  disclaimerAcceptedAt: optionalTimestampSchema,
 });
 export type Settings = z.infer<typeof settingsSchema>;
 

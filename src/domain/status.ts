@@ -14,6 +14,8 @@ export interface MonitorState {
   aboveSince: number | null;
   nudgeCount: number;
   snoozeUntil: number | null;
+  /** When quiet time ends; null outside it. */
+  quietUntil: number | null;
   sensorStatus: SensorStatus;
   effectiveLimit: number;
 }

@@ -1,52 +1,27 @@
-import type { DailySummary, EventType, LogRecords, MonitorEvent, Reading } from '../records';
+import type { DailySummary, LogRecords } from '../records';
 import type { Settings } from '../settings';
 import { advanceActivity, isActivityDetected } from './activity';
 import { advanceAlert } from './alert';
 import { applySettingsToSummary } from './budget';
+import { createEvent, createReading } from './createRecords';
 import { applyElapsedTime } from './elapsedTime';
 import type { EngineState } from './engineState';
 import type { MonitorInput } from './input';
 import { getEffectiveLimit } from './limit';
 import type { Observation } from './observation';
+import { getQuietUntil } from './quietTime';
 import { advanceRecovery } from './recovery';
 import { advanceSampling, needsReadings } from './sampling';
 import { advanceSensorSession } from './sensorSession';
 import { advanceSignal, isSignalLost } from './signal';
+import { getStatusVibration, type StatusVibration } from './statusVibration';
 
 export interface MonitorResult {
   state: EngineState;
   records: LogRecords;
   /** The final totals of the previous date, when the date has changed. */
   closedSummary: DailySummary | null;
-}
-
-function createReadings(state: EngineState, observation: Observation): Reading[] {
-  const { input, hasNewReading, heldBpm, isActive, effectiveLimit } = observation;
-  if (input.type !== 'reading' || !hasNewReading || heldBpm === null) return [];
-  const reading = {
-    ts: input.now.ts,
-    utcOffsetMin: input.now.utcOffsetMin,
-    bpm: heldBpm,
-    accuracy: input.accuracy,
-    continuous: state.isLiveViewVisible || Boolean(state.sampling?.continuous),
-    activityActive: isActive,
-    effectiveLimit,
-  };
-  return [reading];
-}
-
-function createEvent(
-  type: EventType,
-  { input, signal, effectiveLimit }: Observation,
-): MonitorEvent {
-  const { ts, utcOffsetMin } = input.now;
-  return {
-    ts,
-    utcOffsetMin,
-    type,
-    bpm: signal.status === 'valid' ? signal.bpm : null,
-    effectiveLimit,
-  };
+  statusVibration: StatusVibration | null;
 }
 
 /** Applies one input to the monitor. Inputs must arrive in the order of `now.monotonicMs`. */
@@ -68,6 +43,7 @@ export function advanceMonitor(
   const isFromThisSession =
     previous.sensor !== null && signal.lastValidMs >= previous.sensor.startMs;
   const heldBpm = signal.status === 'valid' && isFromThisSession ? signal.bpm : null;
+  const quietUntil = getQuietUntil(settings, input.now);
   const observation: Observation = {
     input,
     settings,
@@ -78,11 +54,12 @@ export function advanceMonitor(
     monitoredMs: elapsed.monitoredMs,
     clockShiftMs: elapsed.clockShiftMs,
     isActive,
+    isQuiet: quietUntil !== null,
     effectiveLimit,
   };
 
   const { alert, eventType } = advanceAlert(previous.alert, observation);
-  const { episode, completedEpisode } = advanceRecovery(previous.episode, observation);
+  const { episode, completedEpisode } = advanceRecovery(previous.episode, alert.phase, observation);
 
   const isWorn = signal.status !== 'offWrist';
   const isResuming = eventType === 'resume' || (isWorn && previous.signal.status === 'offWrist');
@@ -102,16 +79,24 @@ export function advanceMonitor(
     effectiveLimit,
     isAbove: heldBpm !== null && heldBpm > effectiveLimit,
     summary,
+    quietUntil,
     alert,
     episode,
     isLiveViewVisible,
     sampling,
     sensor: isSensorOn ? advanceSensorSession(previous.sensor, input) : null,
   };
+  const reading = createReading(state, observation);
   const records = {
-    readings: createReadings(state, observation),
+    readings: reading ? [reading] : [],
     events: eventType ? [createEvent(eventType, observation)] : [],
     episodes: completedEpisode ? [completedEpisode] : [],
   };
-  return { state, records, closedSummary: elapsed.closedSummary };
+  const statusVibration = getStatusVibration(
+    previous,
+    state,
+    completedEpisode !== undefined,
+    settings,
+  );
+  return { state, records, closedSummary: elapsed.closedSummary, statusVibration };
 }

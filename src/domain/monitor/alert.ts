@@ -2,6 +2,7 @@ import { clampToRange } from '../range';
 import type { EventType } from '../records';
 import type { Settings } from '../settings';
 import { MS_PER_MIN, MS_PER_SEC, type Instant } from '../time';
+import { HYSTERESIS_TIMEOUT_MS, isWithinHysteresis } from './hysteresis';
 import { getEffectiveDelaySec } from './limit';
 import type { Observation } from './observation';
 
@@ -9,8 +10,10 @@ interface Escalation {
   phase: 'above' | 'nudging' | 'alarm';
   aboveSince: number;
   nudgeCount: number;
-  /** The time with a valid reading since the crossing or the last nudge. */
+  /** The time above the limit since the crossing or the last nudge. */
   elapsedMs: number;
+  /** The length so far of a stay under the limit that hysteresis ignores; null while above. */
+  underMs: number | null;
 }
 
 interface Snooze {
@@ -62,33 +65,54 @@ function advanceOff(alert: AlertState, { input, settings }: Observation): AlertT
   };
 }
 
-function advanceWatching({ input, heldBpm, effectiveLimit }: Observation): AlertTransition {
-  if (heldBpm === null || heldBpm <= effectiveLimit) return { alert: WATCHING };
-  return { alert: { phase: 'above', aboveSince: input.now.ts, nudgeCount: 0, elapsedMs: 0 } };
+function advanceWatching({
+  input,
+  heldBpm,
+  effectiveLimit,
+  isQuiet,
+}: Observation): AlertTransition {
+  if (isQuiet || heldBpm === null || heldBpm <= effectiveLimit) return { alert: WATCHING };
+  return {
+    alert: { phase: 'above', aboveSince: input.now.ts, nudgeCount: 0, elapsedMs: 0, underMs: null },
+  };
 }
 
-function advanceEscalation(previous: Escalation, observation: Observation): AlertTransition {
-  const { input, settings, heldBpm, effectiveLimit, isActive } = observation;
-  if (input.type === 'snooze') {
-    return { alert: createSnooze(input.now, settings.snoozeMin * MS_PER_MIN), eventType: 'snooze' };
-  }
-  if (observation.wasSignalLost) return advanceWatching(observation);
+function addElapsedTime(alert: Escalation, { monitoredMs, clockShiftMs }: Observation): Escalation {
+  const aboveSince = alert.aboveSince + clockShiftMs;
+  if (alert.underMs !== null) return { ...alert, aboveSince, underMs: alert.underMs + monitoredMs };
+  return { ...alert, aboveSince, elapsedMs: alert.elapsedMs + monitoredMs };
+}
 
-  const alert = {
-    ...previous,
-    aboveSince: previous.aboveSince + observation.clockShiftMs,
-    elapsedMs: previous.elapsedMs + observation.monitoredMs,
-  };
-  if (heldBpm === null) return { alert };
-  if (heldBpm <= effectiveLimit) return { alert: WATCHING, eventType: 'below' };
-  if (alert.phase === 'alarm' || alert.elapsedMs < getStepDurationMs(alert, settings, isActive)) {
-    return { alert };
+function escalateWhenDue(alert: Escalation, { settings, isActive }: Observation): AlertTransition {
+  if (alert.phase === 'alarm') {
+    return {
+      alert: settings.isAlarmEnabled ? alert : { ...alert, phase: 'nudging', elapsedMs: 0 },
+    };
   }
-  if (alert.nudgeCount >= settings.nudgesBeforeAlarm) {
-    return { alert: { ...alert, phase: 'alarm', elapsedMs: 0 }, eventType: 'alarm' };
+  if (alert.elapsedMs < getStepDurationMs(alert, settings, isActive)) return { alert };
+  if (settings.isAlarmEnabled && alert.nudgeCount >= settings.nudgesBeforeAlarm) {
+    return { alert: { ...alert, phase: 'alarm' }, eventType: 'alarm' };
   }
   const nudgeCount = alert.nudgeCount + 1;
   return { alert: { ...alert, phase: 'nudging', nudgeCount, elapsedMs: 0 }, eventType: 'nudge' };
+}
+
+function advanceEscalation(previous: Escalation, observation: Observation): AlertTransition {
+  const { input, settings, heldBpm, effectiveLimit } = observation;
+  if (input.type === 'snooze') {
+    return { alert: createSnooze(input.now, settings.snoozeMin * MS_PER_MIN), eventType: 'snooze' };
+  }
+  if (observation.wasSignalLost || observation.isQuiet) return advanceWatching(observation);
+
+  const alert = addElapsedTime(previous, observation);
+  if (heldBpm === null) return { alert };
+  if (heldBpm > effectiveLimit) return escalateWhenDue({ ...alert, underMs: null }, observation);
+
+  const underMs = alert.underMs ?? 0;
+  if (alert.nudgeCount > 0 && isWithinHysteresis(settings, effectiveLimit - heldBpm, underMs)) {
+    return { alert: { ...alert, underMs } };
+  }
+  return { alert: WATCHING, eventType: 'below' };
 }
 
 function advanceSnooze(snooze: Snooze, { input, clockShiftMs }: Observation): AlertTransition {
@@ -115,12 +139,14 @@ export function advanceAlert(alert: AlertState, observation: Observation): Alert
   }
 }
 
-/** Returns the time with a valid reading that remains until the next nudge or the alarm. */
-export function getMsUntilNextAlert(
+/** Returns the time with a valid reading that remains until an escalation next changes. */
+export function getMsUntilEscalationChange(
   alert: AlertState,
   settings: Settings,
   isActive: boolean,
 ): number | null {
-  if (!isEscalation(alert) || alert.phase === 'alarm') return null;
+  if (!isEscalation(alert)) return null;
+  if (alert.underMs !== null) return HYSTERESIS_TIMEOUT_MS - alert.underMs;
+  if (alert.phase === 'alarm') return null;
   return getStepDurationMs(alert, settings, isActive) - alert.elapsedMs;
 }

@@ -1,7 +1,7 @@
 import type { DailySummary } from '../records';
 import type { Settings } from '../settings';
 import { MS_PER_MIN, type LocalDate } from '../time';
-import { getBaseLimit } from './limit';
+import { getDayBudgetMin, getDayLimit } from './reducedLimit';
 
 type BudgetUsage = Pick<DailySummary, 'budgetMin' | 'minutesAbove'>;
 
@@ -24,8 +24,8 @@ export function createSummary(
     date,
     minutesAbove: 0,
     minutesMonitored: 0,
-    budgetMin: settings.dailyBudgetMin,
-    limitBpm: getBaseLimit(settings, restingBpm),
+    budgetMin: getDayBudgetMin(settings, date),
+    limitBpm: getDayLimit(settings, date, restingBpm),
     restingBpm,
   };
 }

@@ -18,6 +18,8 @@ export interface EngineState {
   /** Whether a valid reading holds and exceeds `effectiveLimit`. */
   isAbove: boolean;
   summary: DailySummary;
+  /** When quiet time ends, in epoch milliseconds; null outside it. */
+  quietUntil: number | null;
   alert: AlertState;
   episode: OpenEpisode | null;
   isLiveViewVisible: boolean;
@@ -35,6 +37,7 @@ export function createEngineState(now: Instant, summary: DailySummary): EngineSt
     effectiveLimit: summary.limitBpm,
     isAbove: false,
     summary,
+    quietUntil: null,
     alert: { phase: 'off' },
     episode: null,
     isLiveViewVisible: false,
@@ -53,13 +56,15 @@ export function isAlarmOn(state: EngineState): boolean {
 }
 
 /** Returns the part of `state` that screens show and that the phone receives. */
-export function getMonitorState({ alert, signal, effectiveLimit }: EngineState): MonitorState {
+export function getMonitorState(state: EngineState): MonitorState {
+  const { alert, signal, quietUntil, effectiveLimit } = state;
   const escalation = isEscalation(alert) ? alert : null;
   return {
     phase: alert.phase,
     aboveSince: escalation?.aboveSince ?? null,
     nudgeCount: escalation?.nudgeCount ?? 0,
     snoozeUntil: alert.phase === 'snoozed' ? alert.snoozeUntil : null,
+    quietUntil,
     sensorStatus: signal.status,
     effectiveLimit,
   };

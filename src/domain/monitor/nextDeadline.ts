@@ -2,8 +2,9 @@ import { getEarliestDeadline } from '../deadline';
 import type { Settings } from '../settings';
 import { getMsUntilMidnight } from '../time';
 import { isActivityDetected } from './activity';
-import { getMsUntilNextAlert } from './alert';
+import { getMsUntilEscalationChange } from './alert';
 import type { EngineState } from './engineState';
+import { getMsUntilQuietChange } from './quietTime';
 import { getMsUntilRecovery } from './recovery';
 import { getSamplingDeadline } from './sampling';
 import { getSignalDeadline } from './signal';
@@ -18,7 +19,7 @@ export function getNextDeadline(state: EngineState, settings: Settings): number 
     remainingMs === null || signal.status !== 'valid' ? null : now.monotonicMs + remainingMs;
 
   return getEarliestDeadline([
-    getCountdownEndMs(getMsUntilNextAlert(alert, settings, isActive)),
+    getCountdownEndMs(getMsUntilEscalationChange(alert, settings, isActive)),
     getCountdownEndMs(getMsUntilRecovery(episode)),
     alert.phase === 'snoozed' ? alert.endMs : null,
     getSignalDeadline(signal, sensor?.startMs ?? sampling.nextWindowMs, now.monotonicMs),
@@ -26,6 +27,7 @@ export function getNextDeadline(state: EngineState, settings: Settings): number 
     sensor && sensor.silenceDeadlineMs,
     // With the sensor off, the end of activity changes nothing before the next window.
     sensor && activity.endMs,
-    now.monotonicMs + getMsUntilMidnight(now),
+    now.monotonicMs +
+      Math.min(getMsUntilMidnight(now), getMsUntilQuietChange(settings, now) ?? Infinity),
   ]);
 }

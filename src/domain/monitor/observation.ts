@@ -18,5 +18,6 @@ export interface Observation {
   /** How far the wall clock was moved since the previous input. */
   clockShiftMs: number;
   isActive: boolean;
+  isQuiet: boolean;
   effectiveLimit: number;
 }

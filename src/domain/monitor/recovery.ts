@@ -1,4 +1,5 @@
 import type { RecoveryEpisode } from '../records';
+import { isAlerting, type Phase } from '../status';
 import { MS_PER_MIN, MS_PER_SEC, type Instant } from '../time';
 import type { Observation } from './observation';
 
@@ -11,6 +12,7 @@ export interface OpenEpisode {
   lastPeakMs: number;
   lastAboveMs: number;
   aboveDurationMs: number;
+  hasNudge: boolean;
   /** The current stay at or under the limit; null while the rate is above it. */
   under: { startMs: number; durationMs: number } | null;
 }
@@ -33,7 +35,12 @@ function addElapsedTime(episode: OpenEpisode, monitoredMs: number): OpenEpisode 
   };
 }
 
-function addAboveReading(episode: OpenEpisode | null, bpm: number, readingMs: number): OpenEpisode {
+function addAboveReading(
+  episode: OpenEpisode | null,
+  bpm: number,
+  readingMs: number,
+  phase: Phase,
+): OpenEpisode {
   const peak =
     episode !== null && bpm < episode.peakBpm ? episode : { peakBpm: bpm, lastPeakMs: readingMs };
   return {
@@ -42,6 +49,7 @@ function addAboveReading(episode: OpenEpisode | null, bpm: number, readingMs: nu
     lastPeakMs: peak.lastPeakMs,
     lastAboveMs: readingMs,
     aboveDurationMs: episode?.aboveDurationMs ?? 0,
+    hasNudge: episode?.hasNudge === true || isAlerting(phase),
     under: null,
   };
 }
@@ -65,6 +73,7 @@ function completeEpisode(
 /** An episode opens at the first reading above the limit and completes after 60 s under it. */
 export function advanceRecovery(
   previous: OpenEpisode | null,
+  phase: Phase,
   observation: Observation,
 ): RecoveryTransition {
   const { input, signal, heldBpm, effectiveLimit, monitoredMs, wasSignalLost } = observation;
@@ -72,7 +81,7 @@ export function advanceRecovery(
 
   const episode = previous === null || wasSignalLost ? null : addElapsedTime(previous, monitoredMs);
   if (heldBpm !== null && heldBpm > effectiveLimit) {
-    return { episode: addAboveReading(episode, heldBpm, signal.lastValidMs) };
+    return { episode: addAboveReading(episode, heldBpm, signal.lastValidMs, phase) };
   }
   if (episode === null || signal.status !== 'valid') return { episode };
   if (episode.under === null) {

@@ -20,7 +20,7 @@ export interface SamplingState {
 
 interface SamplingContext {
   phase: Phase;
-  /** Alerts have just resumed or the watch was just put on, so a window opens at once. */
+  /** A snooze has just ended or the watch was just put on, so a window opens at once. */
   isResuming: boolean;
 }
 

@@ -42,6 +42,7 @@ function getMonitorState({ watchStatus, settings, restingBpm }: LiveReadingSourc
     aboveSince: null,
     nudgeCount: 0,
     snoozeUntil: null,
+    quietUntil: null,
     sensorStatus: 'acquiring',
     effectiveLimit: getBaseLimit(settings, restingBpm),
   };

@@ -213,3 +213,13 @@ describe('a change of the wall clock', () => {
     expect(monitor.getMonitorState().aboveSince).toBe(Date.parse('2027-01-09T09:00:00Z'));
   });
 });
+
+describe('with isAlarmEnabled off', () => {
+  it('nudges continue in place of the alarm', () => {
+    const monitor = createTestMonitor({ isAlarmEnabled: false, nudgesBeforeAlarm: 1 });
+
+    monitor.simulateHeartRate({ bpm: 110, durationSec: 140 });
+
+    expect(monitor.eventTimes).toEqual(['nudge at 10', 'nudge at 70', 'nudge at 130']);
+  });
+});

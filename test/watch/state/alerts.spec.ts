@@ -46,6 +46,7 @@ describe('alert output', () => {
   it.each([
     ['a snooze', (watch) => watch.runtime.snoozeAlert()],
     ['Stop', (watch) => watch.runtime.stopMonitoring()],
+    ['a change to nudges only', (watch) => watch.runtime.updateSettings({ isAlarmEnabled: false })],
     ['a drop of the rate', (watch) => watch.simulateHeartRate({ bpm: 90, durationSec: 0 })],
   ])('ends the alarm at %s', (_, endAlarm) => {
     const watch = createAlarmingWatch();

@@ -3,7 +3,7 @@ import type { MonitorResult } from '~/domain/monitor/advanceMonitor';
 import { isAlarmOn, isAlertActive } from '~/domain/monitor/engineState';
 import { getOutputChannels, type AlertKind, type OutputChannels } from '~/domain/monitor/output';
 import type { Settings } from '~/domain/settings';
-import { getAlertEffect } from '../services/alertEffects';
+import { getAlertEffect, STATUS_EFFECTS } from '../services/alertEffects';
 import type { AlertOutput } from '../services/alertOutput';
 
 /** Keeps vibration and sound in step with the monitor. */
@@ -24,16 +24,20 @@ export function createAlertPlayer(alertOutput: AlertOutput) {
     alarmChannels = channels;
   }
 
-  function updateOutput({ state, records }: MonitorResult, settings: Settings): void {
-    if (isAlertActive(state)) {
-      mayBePlaying = true;
-      if (isAlarmOn(state)) loopAlarm(settings);
-      if (records.events.some((event) => event.type === 'nudge')) playAlert('nudge', settings);
-    } else if (mayBePlaying) {
+  function updateOutput(
+    { state, records, statusVibration }: MonitorResult,
+    settings: Settings,
+  ): void {
+    const hasAlarmEnded = alarmChannels !== null && !isAlarmOn(state);
+    if (hasAlarmEnded || (mayBePlaying && !isAlertActive(state))) {
       alertOutput.stopOutput();
-      mayBePlaying = false;
       alarmChannels = null;
     }
+    mayBePlaying = isAlertActive(state);
+
+    if (isAlarmOn(state)) loopAlarm(settings);
+    if (records.events.some((event) => event.type === 'nudge')) playAlert('nudge', settings);
+    else if (statusVibration !== null) alertOutput.playEffect(STATUS_EFFECTS[statusVibration]);
   }
 
   return { playAlert, updateOutput };

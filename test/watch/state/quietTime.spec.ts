@@ -1,0 +1,39 @@
+import { formatIsoTime } from '~/domain/time';
+import { createTestWatch } from '../../support/createTestWatch';
+
+describe('quiet hours from 23:30 to 03:30', () => {
+  it.each([
+    { offsetBeforeMin: 60, offsetAfterMin: 60, expectedTime: '2027-03-28T03:30:10+01:00' },
+    { offsetBeforeMin: 60, offsetAfterMin: 120, expectedTime: '2027-03-28T03:30:10+02:00' },
+    { offsetBeforeMin: 120, offsetAfterMin: 60, expectedTime: '2027-03-28T03:30:10+01:00' },
+  ])(
+    'end by the local clock when the offset goes from $offsetBeforeMin to $offsetAfterMin',
+    ({ offsetBeforeMin, offsetAfterMin, expectedTime }) => {
+      const timeZone = (ts) =>
+        ts < Date.parse('2027-03-28T01:00:00Z') ? offsetBeforeMin : offsetAfterMin;
+      const quietHours = { startMin: 23 * 60 + 30, endMin: 3 * 60 + 30 };
+      const watch = createTestWatch(
+        { quietHours },
+        { startTime: '2027-03-27T22:45:00Z', timeZone },
+      );
+      watch.services.sensors.setWrist({ reportIntervalMs: 13_000 });
+
+      watch.simulateHeartRate({ bpm: 110, durationSec: 4 * 3600 });
+
+      const firstNudge = watch.getState().events.find((event) => event.type === 'nudge');
+      expect(formatIsoTime(firstNudge)).toBe(expectedTime);
+    },
+  );
+});
+
+describe('a mute that has ended', () => {
+  it('does not return when the clock is set back', () => {
+    const watch = createTestWatch({ alertsMutedUntil: Date.parse('2027-01-09T10:05:00Z') });
+    watch.timeline.advanceBy(600_000);
+
+    watch.services.clock.shiftWallClock(-3_600_000);
+    watch.simulateHeartRate({ bpm: 110, durationSec: 10 });
+
+    expect(watch.getPhase()).toBe('nudging');
+  });
+});

@@ -1,0 +1,67 @@
+import { STATUS_EFFECTS } from '~watch/services/alertEffects';
+import { createTestWatch } from '../../support/createTestWatch';
+
+const RECOVERY = { statusVibrations: { recovery: true, budget: false } };
+const BUDGET = { statusVibrations: { recovery: false, budget: true }, dailyBudgetMin: 2 };
+const MUTE = { alertsMutedUntil: Date.parse('2027-01-09T11:00:00Z') };
+
+function listStatusVibrations(watch) {
+  return watch.services.alertOutput.playedEffects.flatMap((effect) =>
+    Object.keys(STATUS_EFFECTS).filter((name) => STATUS_EFFECTS[name] === effect),
+  );
+}
+
+describe('status vibrations', () => {
+  it.each([
+    { aboveSec: 10, underSec: 60, expected: ['recovered'] },
+    { aboveSec: 10, underSec: 59, expected: [] },
+    { aboveSec: 9, underSec: 60, expected: [] },
+  ])(
+    'are $expected after $aboveSec s above and $underSec s under',
+    ({ aboveSec, underSec, expected }) => {
+      const watch = createTestWatch(RECOVERY);
+
+      watch.simulateHeartRate({ bpm: 110, durationSec: aboveSec });
+      watch.simulateHeartRate({ bpm: 80, durationSec: underSec });
+
+      expect(listStatusVibrations(watch)).toEqual(expected);
+    },
+  );
+
+  it.each([
+    { durationSec: 89, expected: [] },
+    { durationSec: 90, expected: ['budgetWarning'] },
+    { durationSec: 120, expected: ['budgetWarning', 'budgetExhausted'] },
+    { durationSec: 180, expected: ['budgetWarning', 'budgetExhausted'] },
+  ])('are $expected after $durationSec s of a 2 min budget', ({ durationSec, expected }) => {
+    const watch = createTestWatch(BUDGET);
+
+    watch.simulateHeartRate({ bpm: 110, durationSec });
+
+    expect(listStatusVibrations(watch)).toEqual(expected);
+  });
+
+  it.each([
+    ['by default', { dailyBudgetMin: 2 }],
+    ['for recovery in quiet time', { ...RECOVERY, ...MUTE }],
+    ['for the budget in quiet time', { ...BUDGET, ...MUTE }],
+  ])('are silent %s', (_, settings) => {
+    const watch = createTestWatch(settings);
+
+    watch.simulateHeartRate({ bpm: 110, durationSec: 150 });
+    watch.simulateHeartRate({ bpm: 80, durationSec: 90 });
+
+    expect(listStatusVibrations(watch)).toEqual([]);
+  });
+
+  it.each([RECOVERY, BUDGET])('are silent in a snooze with $statusVibrations', (settings) => {
+    const watch = createTestWatch(settings);
+    watch.simulateHeartRate({ bpm: 110, durationSec: 20 });
+    watch.runtime.snoozeAlert();
+
+    watch.simulateHeartRate({ bpm: 110, durationSec: 130 });
+    watch.simulateHeartRate({ bpm: 80, durationSec: 90 });
+
+    expect(listStatusVibrations(watch)).toEqual([]);
+  });
+});
