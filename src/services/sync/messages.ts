@@ -36,6 +36,7 @@ const watchStatusSchema = z.object({
     aboveSince: z.number().nullable(),
     nudgeCount: z.int().nonnegative(),
     snoozeUntil: z.number().nullable(),
+    quietUntil: z.number().nullable().default(null),
     sensorStatus: z.enum(SENSOR_STATUSES),
     effectiveLimit: z.number(),
   }),
