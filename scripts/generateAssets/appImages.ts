@@ -23,8 +23,5 @@ export function createAppImages(): Record<string, SvgImage> {
     'assets/images/monochrome-icon.png': createSquareImage(drawMark('black'), ADAPTIVE_ICON_MARGIN),
     'assets/images/splash-light.png': createSquareImage(drawMarkOnTile(lightColors)),
     'assets/images/splash-dark.png': createSquareImage(drawMarkOnTile(darkColors)),
-    'assets/images/splash-watch.png': createSquareImage(
-      drawMarkOnTile(lightColors, brandMark.size / 2),
-    ),
   };
 }
