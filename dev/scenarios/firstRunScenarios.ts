@@ -54,4 +54,9 @@ export const firstRunScenarios = [
     presses: TO_PERMISSIONS_WITHOUT_WATCH,
   },
   { name: 'first-run-limit', presses: [...TO_PERMISSIONS, 'Continue'] },
-].map((scenario): Scenario => ({ surface: 'phone', isFreshInstall: true, ...scenario }));
+].map((scenario): Scenario => ({
+  surface: 'phone',
+  isFreshInstall: true,
+  isFullLength: true,
+  ...scenario,
+}));

@@ -13,12 +13,12 @@ const states: Omit<Scenario, 'surface'>[] = [
   {
     name: 'settings-escalation-shortest',
     settings: { limitBpm: 40, delaySec: 3, nudgeIntervalSec: 15, nudgesBeforeAlarm: 1 },
-    scrollToText: 'Nudges and alarm',
+    scrollToText: 'Wait before the first nudge',
   },
   {
     name: 'settings-escalation-longest',
     settings: { limitBpm: 200, delaySec: 119, nudgeIntervalSec: 599, nudgesBeforeAlarm: 10 },
-    scrollToText: 'Nudges and alarm',
+    scrollToText: 'Wait before the first nudge',
   },
   {
     name: 'settings-changes-waiting',
@@ -29,7 +29,7 @@ const states: Omit<Scenario, 'surface'>[] = [
     name: 'settings-try-it',
     setUp: ({ link }) => link.setStatus('outOfRange'),
     presses: ['Settings', 'Try it: nudge'],
-    scrollToText: 'Vibration and sound',
+    scrollToText: 'Alarm with',
   },
   {
     name: 'settings-permissions-missing',
@@ -45,9 +45,9 @@ const states: Omit<Scenario, 'surface'>[] = [
       watch.setPermissions({ steps: 'denied' });
       timeline.advanceBy(MS_PER_SEC);
     },
-    scrollToText: 'Activity awareness',
+    scrollToText: 'Allow on watch',
   },
-  { name: 'settings-about', scrollToText: 'About' },
+  { name: 'settings-about', scrollToText: 'Privacy' },
   { name: 'settings-privacy', presses: ['Settings', 'Privacy'] },
 ];
 

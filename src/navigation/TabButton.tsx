@@ -8,6 +8,9 @@ import type { IconName } from '~/theme/icons';
 import { radii, spacing } from '~/theme/tokens';
 import type { TabParams } from './routes';
 
+/** The largest scale at which all four labels fit a screen of 320 dp. */
+const MAX_LABEL_SCALE = 1.5;
+
 interface TabButtonProps {
   name: keyof TabParams;
   icon: IconName;
@@ -33,7 +36,12 @@ export function TabButton({ name, icon, isSelected, onPress }: TabButtonProps) {
       <View style={[styles.indicator, { backgroundColor }]}>
         <Icon name={icon} size={22} color={color} />
       </View>
-      <AppText variant="caption" weight="semibold" color={color}>
+      <AppText
+        variant="caption"
+        weight="semibold"
+        color={color}
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+      >
         {label}
       </AppText>
     </Touchable>

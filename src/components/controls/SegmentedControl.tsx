@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     alignItems: 'center',
-    minWidth: '28%',
+    minWidth: '33%',
     paddingHorizontal: spacing.xs,
     borderWidth: 1,
     borderColor: 'transparent',

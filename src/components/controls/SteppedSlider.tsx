@@ -23,10 +23,17 @@ export interface SteppedSliderProps {
 }
 
 /** An integer slider between a − and a + button. */
-export function SteppedSlider({ label, valueText, ...stepperProps }: SteppedSliderProps) {
-  const { value, range, onChange, onRelease } = stepperProps;
+export function SteppedSlider({
+  label,
+  value,
+  valueText,
+  range,
+  onChange,
+  onRelease,
+}: SteppedSliderProps) {
   const colors = useColors();
   const isDraggingRef = useRef(false);
+  const stepperProps = { name: label, value, range, onChange, onRelease };
 
   function startDrag(): void {
     isDraggingRef.current = true;
@@ -45,7 +52,7 @@ export function SteppedSlider({ label, valueText, ...stepperProps }: SteppedSlid
 
   return (
     <View style={styles.row}>
-      <StepperButton direction="decrease" name={label} {...stepperProps} />
+      <StepperButton direction="decrease" {...stepperProps} />
       <Slider
         // The native slider does not translate `aria-*` props.
         accessible
@@ -62,10 +69,10 @@ export function SteppedSlider({ label, valueText, ...stepperProps }: SteppedSlid
         thumbSize={THUMB_SIZE_DP}
         thumbTintColor={colors.accent}
         minimumTrackTintColor={colors.accent}
-        maximumTrackTintColor={colors.textMuted + TRACK_ALPHA_HEX}
+        maximumTrackTintColor={colors.accent + TRACK_ALPHA_HEX}
         style={styles.slider}
       />
-      <StepperButton direction="increase" name={label} {...stepperProps} />
+      <StepperButton direction="increase" {...stepperProps} />
     </View>
   );
 }

@@ -32,6 +32,6 @@ export function TextButton({
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+  button: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%', gap: spacing.xxs },
   label: { flexShrink: 1, textAlign: 'center' },
 });

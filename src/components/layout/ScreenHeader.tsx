@@ -3,6 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '~/theme/tokens';
 import { AppText } from '../primitives/AppText';
 
+/** A title is large already; at twice its size it would fill a small screen. */
+const MAX_TITLE_SCALE = 1.4;
+
 interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
@@ -14,7 +17,7 @@ export function ScreenHeader({ title, subtitle, children }: ScreenHeaderProps) {
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
-        <AppText variant="title" role="heading">
+        <AppText variant="title" role="heading" maxFontSizeMultiplier={MAX_TITLE_SCALE}>
           {title}
         </AppText>
         {subtitle !== undefined && (

@@ -25,5 +25,5 @@ export function ScrollScreen({ hasTabBar, header, footer, children }: ScrollScre
 }
 
 const styles = StyleSheet.create({
-  cards: { gap: spacing.sm },
+  cards: { flexGrow: 1, gap: spacing.sm },
 });

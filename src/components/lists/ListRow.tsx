@@ -10,19 +10,10 @@ export interface ListRowProps {
   subtitle?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
-  /** Placed under the subtitle. */
-  children?: ReactNode;
 }
 
 /** The layout of one row. `LinkRow`, `SwitchRow` and `RadioRow` make it a control. */
-export function ListRow({
-  title,
-  titleWeight,
-  subtitle,
-  leading,
-  trailing,
-  children,
-}: ListRowProps) {
+export function ListRow({ title, titleWeight, subtitle, leading, trailing }: ListRowProps) {
   return (
     <View style={styles.row}>
       {leading}
@@ -33,7 +24,6 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
-        {children}
       </View>
       {trailing}
     </View>

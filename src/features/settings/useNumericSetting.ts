@@ -14,6 +14,7 @@ export function useNumericSetting(name: NumericSettingName) {
   const savedValue = usePhoneState((state) => state.settings[name]);
   const [draftValue, setDraftValue] = useState<number | null>(null);
   const value = draftValue ?? savedValue;
+  const range = NUMERIC_SETTINGS[name];
 
   function saveValue(finalValue: number): void {
     if (finalValue !== savedValue) updateSettings({ [name]: finalValue });
@@ -24,7 +25,9 @@ export function useNumericSetting(name: NumericSettingName) {
     label: localizer.t(`settings.numeric.${name}`),
     value,
     valueText: formatSettingValue(name, value, localizer),
-    range: NUMERIC_SETTINGS[name],
+    // One under the maximum, a duration has both of its units: "9 min 59 s".
+    widestValueText: formatSettingValue(name, range.max - 1, localizer),
+    range,
     onChange: setDraftValue,
     onRelease: saveValue,
   };

@@ -26,7 +26,7 @@ export const firstRun = {
     title: 'Allow access',
     body: 'You answer these on your watch. Only heart rate is needed to start.',
     allGranted: 'Your watch has everything it needs.',
-    unknown: 'Your watch will ask for these when you open Lento on it.',
+    unknown: 'You can allow these later, in Lento on your watch.',
     skip: 'Allow later',
   },
   limit: {

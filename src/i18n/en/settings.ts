@@ -29,18 +29,18 @@ export const settings = {
   adaptive: {
     title: 'Follow my resting rate',
     preview: 'Resting {{restingBpm}} + {{offsetBpm}} would be {{limitBpm}} bpm',
-    active: 'Resting {{restingBpm}} + {{offsetBpm}} makes today’s limit {{limitBpm}} bpm',
+    active: 'Resting {{restingBpm}} + {{offsetBpm}} is {{limitBpm}} bpm today',
     unknown: 'Uses your last 3 days. No resting rate for today yet.',
     fallback: 'No resting rate for today yet, so your limit of {{limitBpm}} bpm applies.',
     fixedLimitHint: 'Used only on days without a resting rate.',
   },
   escalation: {
-    firstNudge: 'First nudge',
+    firstNudge: 'Nudge',
     alarm: 'Alarm',
     summary_one:
       'Above {{limitBpm}} for {{delay}}, you get one nudge, then the alarm {{interval}} later.',
     summary_other:
-      'Above {{limitBpm}} for {{delay}}, you get {{count}} nudges {{interval}} apart, then the alarm.',
+      'Above {{limitBpm}} for {{delay}}, you get {{count}} nudges, {{interval}} apart, then the alarm.',
   },
   output: {
     nudge: { title: 'Nudge with', tryIt: 'Try it: nudge' },
@@ -69,7 +69,7 @@ export const settings = {
     subtitle: 'Up to {{wait}} between checks.\n{{battery}}',
     note: 'Near or above your limit, your watch measures continuously in every mode.',
   },
-  about: { disclaimerTitle: 'A wellness aid', version: 'Lento {{version}}' },
+  about: { disclaimerTitle: 'Please keep in mind', version: 'Lento {{version}}' },
   privacy: {
     title: 'Privacy',
     summary: 'No account, ads or analytics.',

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { StorageBanner } from '~/components/banners/StorageBanner';
-import { contentStyles } from '~/components/layout/contentStyles';
+import { ScreenHeader } from '~/components/layout/ScreenHeader';
 import { ScrollScreen } from '~/components/layout/ScrollScreen';
 import { AppText } from '~/components/primitives/AppText';
 import type { FirstRunStep } from '~/navigation/routes';
@@ -14,34 +14,29 @@ interface StepLayoutProps {
   logo?: ReactNode;
   title: string;
   body: string;
-  /** The button that ends the step. It stays in view. */
+  /** The button that ends the step. It follows the content, so that it never hides any of it. */
   action: ReactNode;
   children: ReactNode;
 }
 
 export function StepLayout({ step, logo, title, body, action, children }: StepLayoutProps) {
-  const footer = (
-    <>
-      <StorageBanner />
-      <View style={[contentStyles.column, styles.action]}>{action}</View>
-    </>
-  );
   return (
-    <ScrollScreen header={<StepProgress step={step} />} footer={footer}>
-      <View style={styles.introduction}>
+    <ScrollScreen header={<StepProgress step={step} />} footer={<StorageBanner />}>
+      <View>
         {logo && <View style={styles.logo}>{logo}</View>}
-        <AppText variant="title" role="heading">
-          {title}
+        <ScreenHeader title={title} />
+        <AppText color="textMuted" style={styles.body}>
+          {body}
         </AppText>
-        <AppText color="textMuted">{body}</AppText>
       </View>
       {children}
+      <View style={styles.action}>{action}</View>
     </ScrollScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  introduction: { gap: spacing.xs, paddingVertical: spacing.sm, paddingHorizontal: spacing.xxs },
-  logo: { paddingBottom: spacing.sm },
-  action: { paddingTop: spacing.sm },
+  logo: { paddingVertical: spacing.sm, paddingHorizontal: spacing.xxs },
+  body: { padding: spacing.xxs, paddingBottom: spacing.sm },
+  action: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: spacing.xxs },
 });

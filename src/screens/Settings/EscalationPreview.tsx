@@ -25,20 +25,22 @@ export function EscalationPreview(settings: EscalationSettings) {
         <Icon name="triangle" color="alert" />
       </View>
       <View style={styles.labels}>
-        <AppText variant="caption" color="textMuted" style={styles.startLabel}>
-          {t('settings.escalation.firstNudge')}
-          {'\n'}
+        <View>
+          <AppText variant="caption" color="textMuted">
+            {t('settings.escalation.firstNudge')}
+          </AppText>
           <AppText variant="secondary" weight="semibold">
             {firstNudgeTime}
           </AppText>
-        </AppText>
-        <AppText variant="caption" color="textMuted" style={styles.endLabel}>
-          {t('settings.escalation.alarm')}
-          {'\n'}
+        </View>
+        <View style={styles.alarmLabel}>
+          <AppText variant="caption" color="textMuted">
+            {t('settings.escalation.alarm')}
+          </AppText>
           <AppText variant="secondary" weight="semibold">
             {alarmTime}
           </AppText>
-        </AppText>
+        </View>
       </View>
       <AppText variant="secondary" color="textMuted">
         {summary}
@@ -53,7 +55,6 @@ const styles = StyleSheet.create({
   interval: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   nudge: { width: 14, height: 14, borderRadius: radii.round },
   line: { flex: 1, height: 2, marginHorizontal: 2 },
-  labels: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
-  startLabel: { flexShrink: 1 },
-  endLabel: { flexShrink: 1, textAlign: 'right' },
+  labels: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+  alarmLabel: { flexGrow: 1, alignItems: 'flex-end' },
 });

@@ -22,7 +22,7 @@ export function OutputRow({ kind }: { kind: AlertKind }) {
   return (
     <View style={styles.row}>
       <View style={styles.heading}>
-        <AppText>{title}</AppText>
+        <AppText style={styles.title}>{title}</AppText>
         <TextButton
           icon="play"
           label={t('settings.output.tryIt')}
@@ -54,9 +54,9 @@ const styles = StyleSheet.create({
   row: { gap: spacing.xs, paddingBottom: spacing.md },
   heading: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    gap: spacing.xs,
     marginBottom: -spacing.xs,
   },
+  title: { flex: 1, paddingVertical: spacing.xs },
 });

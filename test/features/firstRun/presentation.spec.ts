@@ -8,7 +8,7 @@ const grantedPermissions = createFakePermissions().getStatuses();
 describe('presentPermissionsStep', () => {
   it('defers to the watch before its first report', () => {
     expect(presentPermissionsStep(null, localizer).body).toBe(
-      'Your watch will ask for these when you open Lento on it.',
+      'You can allow these later, in Lento on your watch.',
     );
   });
 

@@ -43,7 +43,7 @@ describe('describeSettingsSync', () => {
 describe('describeAdaptiveLimit', () => {
   it.each([
     [false, 66, 'Resting 66 + 15 would be 81 bpm'],
-    [true, 66, 'Resting 66 + 15 makes today’s limit 81 bpm'],
+    [true, 66, 'Resting 66 + 15 is 81 bpm today'],
     [false, null, 'Uses your last 3 days. No resting rate for today yet.'],
     [true, null, 'No resting rate for today yet, so your limit of 95 bpm applies.'],
   ])('describes adaptiveLimit %s with restingBpm %s', (adaptiveLimit, restingBpm, expectedText) => {
@@ -65,7 +65,7 @@ describe('presentEscalation', () => {
 
   it.each([
     [1, 'Above 100 for 10 s, you get one nudge, then the alarm 1 min later.'],
-    [10, 'Above 100 for 10 s, you get 10 nudges 1 min apart, then the alarm.'],
+    [10, 'Above 100 for 10 s, you get 10 nudges, 1 min apart, then the alarm.'],
   ])('summarizes a nudge count of %d', (nudgesBeforeAlarm, expectedSummary) => {
     const { summary } = presentEscalation({ ...settings, nudgesBeforeAlarm }, localizer);
 

@@ -72,6 +72,19 @@ describe('numeric settings', () => {
     expect(sentTopics).toEqual(['settings:update']);
   });
 
+  it('syncs a hold once, on release', async () => {
+    const { sentTopics, getSettings } = await renderSettings({ limitBpm: 100 });
+    const button = screen.getByRole('button', { name: 'Increase Heart rate limit' });
+
+    fireEvent(button, 'longPress');
+    act(() => jest.advanceTimersByTime(100));
+    act(() => jest.advanceTimersByTime(100));
+    fireEvent(button, 'pressOut');
+
+    expect(getSettings().limitBpm).toBe(102);
+    expect(sentTopics).toEqual(['settings:update']);
+  });
+
   it('saves a change that a screen reader makes without a drag', async () => {
     const { getSettings } = await renderSettings();
 
@@ -157,7 +170,7 @@ describe('watch permissions', () => {
   it('says that activity awareness needs steps', async () => {
     await renderSettings({ activityAware: true }, { steps: 'blocked' });
 
-    expect(screen.getByText('Your watch needs activity access')).toBeVisible();
+    expect(screen.getByText('Steps access needed')).toBeVisible();
   });
 });
 
