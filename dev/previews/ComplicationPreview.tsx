@@ -17,10 +17,18 @@ export function ComplicationPreview({ watch }: { watch: SimulatedWatch }) {
   const content = useSurfaceContent(surfaces.complication, clock);
   if (content === null) return null;
 
+  const isQuiet = content.quietTitle !== undefined;
   const text = (
-    <AppText variant="secondary" weight="semibold">
-      {content.text}
-    </AppText>
+    <>
+      <AppText variant="secondary" weight="semibold">
+        {content.text}
+      </AppText>
+      {isQuiet && (
+        <AppText color="textMuted" style={styles.title}>
+          {content.quietTitle}
+        </AppText>
+      )}
+    </>
   );
   return (
     <UiProvider colors={watchColors} localizer={localizer}>
@@ -38,7 +46,7 @@ export function ComplicationPreview({ watch }: { watch: SimulatedWatch }) {
             {text}
           </Ring>
           <View style={styles.shortTextSlot}>
-            <Icon name="heart" size={16} color="accent" />
+            <Icon name={isQuiet ? 'notifications-off' : 'heart'} size={16} color="accent" />
             {text}
           </View>
         </View>
@@ -56,6 +64,7 @@ const styles = StyleSheet.create({
     backgroundColor: watchColors.background,
   },
   time: { fontSize: 44 },
+  title: { fontSize: 10, marginTop: -2 },
   slots: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   shortTextSlot: { width: SLOT_SIZE_DP, alignItems: 'center' },
 });

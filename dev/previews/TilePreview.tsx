@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '~/components/primitives/AppText';
+import { Icon } from '~/components/primitives/Icon';
 import { UiProvider } from '~/components/primitives/UiProvider';
 import { watchColors } from '~/theme/colors';
 import { radii, spacing } from '~/theme/tokens';
@@ -15,13 +16,27 @@ export function TilePreview({ watch }: { watch: SimulatedWatch }) {
   const content = useSurfaceContent(watch.services.surfaces.tile, watch.services.clock);
   if (content === null) return null;
 
-  const { budgetFraction } = content;
+  const { budgetFraction, quietNotice } = content;
   return (
     <UiProvider colors={watchColors} localizer={localizer}>
       <View accessible role="img" aria-label={content.description} style={styles.tile}>
-        <AppText variant="caption" color="textMuted">
-          {localizer.t('common.appName')}
-        </AppText>
+        {quietNotice ? (
+          <>
+            <View style={styles.quietTitle}>
+              <Icon name="notifications-off" size={14} color="info" />
+              <AppText variant="secondary" weight="semibold" color="info">
+                {quietNotice.title}
+              </AppText>
+            </View>
+            <AppText variant="caption" color="info">
+              {quietNotice.detail}
+            </AppText>
+          </>
+        ) : (
+          <AppText variant="caption" color="textMuted">
+            {localizer.t('common.appName')}
+          </AppText>
+        )}
         <View style={styles.line}>
           <AppText style={styles.bpm}>{content.bpmText}</AppText>
           <AppText variant="secondary" color="textMuted">{` ${content.unitText}`}</AppText>
@@ -56,6 +71,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: watchColors.background,
   },
+  quietTitle: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
   line: { flexDirection: 'row', alignItems: 'baseline' },
   bpm: { fontSize: 48 },
   bar: { height: GAUGE_HEIGHT_DP, borderRadius: radii.round },

@@ -1,4 +1,5 @@
 import { MS_PER_SEC } from '~/domain/time';
+import { PACING_SETTINGS } from './pacingSettings';
 import type { Scenario } from './scenario';
 
 const states: Omit<Scenario, 'surface'>[] = [
@@ -46,6 +47,30 @@ const states: Omit<Scenario, 'surface'>[] = [
       timeline.advanceBy(MS_PER_SEC);
     },
     scrollToText: 'Allow on watch',
+  },
+  {
+    name: 'settings-options-applied',
+    settings: {
+      ...PACING_SETTINGS.reducedLimit,
+      isAlarmEnabled: false,
+      isTriggeredSamplingEnabled: true,
+    },
+    isFullLength: true,
+  },
+  { name: 'settings-options-default', presses: ['Settings', 'Gentler alerts'] },
+  {
+    name: 'settings-options-on',
+    settings: {
+      isAlarmEnabled: false,
+      isHysteresisEnabled: true,
+      statusVibrations: { recovery: true, budget: true },
+    },
+    setUp: ({ phone, link }) => {
+      phone.services.localeSource.uses24HourClock = () => false;
+      link.setStatus('outOfRange');
+    },
+    presses: ['Settings', 'Gentler alerts', 'Quiet hours'],
+    isFullLength: true,
   },
   { name: 'settings-about', scrollToText: 'Privacy' },
   { name: 'settings-privacy', presses: ['Settings', 'Privacy'] },

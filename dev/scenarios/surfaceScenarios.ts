@@ -1,5 +1,6 @@
 import { MS_PER_HOUR } from '~/domain/time';
 import type { SimulatedWatch } from '../simulatedWatch';
+import { PACING_SETTINGS } from './pacingSettings';
 import type { Scenario } from './scenario';
 
 /** Spends 11 minutes of the budget, and then holds `bpm` for `durationSec`. */
@@ -25,6 +26,15 @@ const SET_UPS: Record<string, (watch: SimulatedWatch) => void> = {
   },
   'no-reading': (watch) => {
     monitorHeartRate(watch, 82, 60);
+    watch.services.sensors.setWrist({ isWorn: false });
+  },
+  quiet: (watch) => {
+    monitorHeartRate(watch, 82, 600);
+    watch.runtime.updateSettings(PACING_SETTINGS.mute);
+  },
+  'quiet-no-reading': (watch) => {
+    monitorHeartRate(watch, 82, 60);
+    watch.runtime.updateSettings(PACING_SETTINGS.mute);
     watch.services.sensors.setWrist({ isWorn: false });
   },
   blocked: (watch) => {

@@ -1,5 +1,6 @@
 import { MS_PER_MIN, MS_PER_SEC } from '~/domain/time';
 import type { Simulation } from '../simulation';
+import { PACING_SETTINGS } from './pacingSettings';
 import type { Scenario } from './scenario';
 
 /** Turns the watch's screen on first, so that sampling is continuous from the first second. */
@@ -9,9 +10,62 @@ function holdHeartRate({ watch }: Simulation, bpm: number, durationSec: number):
   watch.simulateHeartRate({ bpm, durationSec });
 }
 
+function removeWatch({ watch, timeline }: Simulation): void {
+  watch.services.sensors.setWrist({ isWorn: false });
+  timeline.advanceBy(5 * MS_PER_MIN);
+}
+
+function muteAlerts({ phone, timeline }: Simulation): void {
+  phone.runtime.updateSettings(PACING_SETTINGS.mute);
+  timeline.advanceBy(MS_PER_SEC);
+}
+
 const SAMPLE_DAY = { surface: 'phone', sampleDayCount: 4 } as const;
 
+const pacingScenarios = [
+  { name: 'today-quiet-sheet', presses: ['Quiet time'] },
+  { name: 'today-quiet-sheet-on', setUp: muteAlerts, presses: ['Quiet time'] },
+  {
+    name: 'today-quiet-sheet-hours',
+    settings: PACING_SETTINGS.quietHours,
+    presses: ['Quiet time'],
+  },
+  {
+    name: 'today-quiet-reduced-limit',
+    setUp: (simulation: Simulation) => {
+      simulation.phone.runtime.updateSettings({
+        dailyBudgetMin: 60,
+        ...PACING_SETTINGS.reducedLimit,
+      });
+      muteAlerts(simulation);
+    },
+    scrollToText: 'Low day',
+  },
+  {
+    name: 'today-quiet-no-reading',
+    setUp: (simulation: Simulation) => {
+      muteAlerts(simulation);
+      removeWatch(simulation);
+    },
+  },
+  {
+    name: 'today-quiet-pending',
+    setUp: ({ link }: Simulation) => link.setStatus('outOfRange'),
+    presses: ['Low day', 'Quiet time', 'Quiet for 1 hour'],
+    scrollToText: 'Low day',
+  },
+  {
+    name: 'today-hysteresis',
+    settings: { isHysteresisEnabled: true },
+    setUp: (simulation: Simulation) => {
+      holdHeartRate(simulation, 108, 30);
+      simulation.watch.simulateHeartRate({ bpm: 98, durationSec: 25 });
+    },
+  },
+].map((scenario): Scenario => ({ surface: 'phone', sampleDayCount: 1, ...scenario }));
+
 export const todayScenarios: Scenario[] = [
+  ...pacingScenarios,
   { name: 'today-first-day', surface: 'phone', isFullLength: true },
   {
     ...SAMPLE_DAY,
@@ -95,10 +149,7 @@ export const todayScenarios: Scenario[] = [
   {
     ...SAMPLE_DAY,
     name: 'today-no-reading',
-    setUp: ({ watch, timeline }) => {
-      watch.services.sensors.setWrist({ isWorn: false });
-      timeline.advanceBy(5 * MS_PER_MIN);
-    },
+    setUp: removeWatch,
   },
   {
     ...SAMPLE_DAY,

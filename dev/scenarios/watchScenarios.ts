@@ -1,6 +1,7 @@
 import { MS_PER_HOUR } from '~/domain/time';
 import type { SimulatedWatch } from '../simulatedWatch';
 import type { Simulation } from '../simulation';
+import { PACING_SETTINGS } from './pacingSettings';
 import type { Scenario } from './scenario';
 
 type WatchScenario = Omit<Scenario, 'surface'>;
@@ -102,6 +103,47 @@ const liveScenarios: WatchScenario[] = [
   },
 ];
 
+const pacingScenarios: WatchScenario[] = [
+  {
+    name: 'watch-quiet-live',
+    settings: PACING_SETTINGS.mute,
+    setUp: ({ watch }) => monitorHeartRate(watch, 82),
+  },
+  {
+    name: 'watch-quiet-no-reading',
+    settings: PACING_SETTINGS.mute,
+    setUp: ({ watch }) => {
+      monitorHeartRate(watch, 82);
+      watch.services.sensors.setWrist({ isWorn: false });
+    },
+  },
+  {
+    name: 'watch-quiet-snoozed',
+    setUp: ({ watch }) => {
+      monitorHeartRate(watch, 108, 30);
+      watch.runtime.snoozeAlert();
+      watch.runtime.updateSettings(PACING_SETTINGS.mute);
+    },
+  },
+  {
+    name: 'watch-quiet-ambient',
+    settings: PACING_SETTINGS.mute,
+    setUp: ({ watch }) => {
+      watch.services.localeSource.uses24HourClock = () => false;
+      monitorHeartRate(watch, 82);
+      watch.services.display.setScreenState('ambient');
+    },
+  },
+  {
+    name: 'watch-live-hysteresis',
+    settings: { isHysteresisEnabled: true },
+    setUp: ({ watch }) => {
+      monitorHeartRate(watch, 108, 30);
+      watch.simulateHeartRate({ bpm: 98, durationSec: 5 });
+    },
+  },
+];
+
 const dayLogScenarios: WatchScenario[] = [
   { name: 'watch-log-empty' },
   { name: 'watch-log-busy', sampleDayCount: 1 },
@@ -114,6 +156,15 @@ const quickSettingsScenarios: WatchScenario[] = [
   { name: 'watch-settings-minimum', settings: { limitBpm: 40, snoozeMin: 1 } },
   { name: 'watch-settings-maximum', settings: { limitBpm: 200, snoozeMin: 60 } },
   { name: 'watch-settings-adaptive', settings: { adaptiveLimit: true }, sampleDayCount: 2 },
+  { name: 'watch-settings-reduced-limit', settings: PACING_SETTINGS.reducedLimit },
+  { name: 'watch-settings-reduced-limit-switch', presses: ['Low day'], scrollToText: 'midnight' },
+  { name: 'watch-settings-quiet-off', scrollToText: 'More on phone' },
+  { name: 'watch-settings-quiet-on', presses: ['Quiet for 2 hours'], scrollToText: '2 h' },
+  {
+    name: 'watch-settings-quiet-hours',
+    settings: PACING_SETTINGS.quietHours,
+    scrollToText: 'Turn off',
+  },
   { name: 'watch-settings-phone-opened', presses: ['More on phone'] },
   {
     name: 'watch-settings-phone-unreachable',
@@ -134,6 +185,7 @@ const quickSettingsScenarios: WatchScenario[] = [
 
 export const watchScenarios: Scenario[] = [
   ...liveScenarios,
+  ...pacingScenarios,
   ...dayLogScenarios.map((scenario) => ({ ...scenario, watchPageIndex: 1 })),
   ...quickSettingsScenarios.map((scenario) => ({ ...scenario, watchPageIndex: 2 })),
 ].map((scenario) => ({ ...scenario, surface: 'watch' }));

@@ -1,5 +1,6 @@
 import { MS_PER_HOUR, MS_PER_SEC } from '~/domain/time';
 import type { Simulation } from '../simulation';
+import { PACING_SETTINGS } from './pacingSettings';
 import type { Scenario } from './scenario';
 
 function monitorHeartRate(
@@ -35,6 +36,25 @@ export const widgetScenarios: Scenario[] = [
     setUp: (simulation) => {
       monitorHeartRate(simulation, 104, 30);
       simulation.watch.runtime.snoozeAlert();
+      simulation.timeline.advanceBy(MS_PER_SEC);
+    },
+  },
+  {
+    name: 'widget-quiet',
+    surface: 'widget',
+    settings: PACING_SETTINGS.mute,
+    setUp: (simulation) => {
+      simulation.phone.services.localeSource.uses24HourClock = () => false;
+      monitorHeartRate(simulation, 82, 30);
+    },
+  },
+  {
+    name: 'widget-quiet-no-reading',
+    surface: 'widget',
+    settings: PACING_SETTINGS.mute,
+    setUp: (simulation) => {
+      monitorHeartRate(simulation, 82, 30);
+      simulation.watch.services.sensors.setWrist({ isWorn: false });
       simulation.timeline.advanceBy(MS_PER_SEC);
     },
   },

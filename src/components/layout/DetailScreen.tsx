@@ -8,18 +8,20 @@ import { ScrollScreen } from './ScrollScreen';
 interface DetailScreenProps {
   title: string;
   subtitle?: string;
+  /** Stays in view under the scrolling content. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A scrolling screen that is pushed over the tabs, with a button that leads back. */
-export function DetailScreen({ title, subtitle, children }: DetailScreenProps) {
+export function DetailScreen({ title, subtitle, footer, children }: DetailScreenProps) {
   const header = (
     <View style={[contentStyles.column, contentStyles.topBar]}>
       <BackButton />
     </View>
   );
   return (
-    <ScrollScreen header={header}>
+    <ScrollScreen header={header} footer={footer}>
       <ScreenHeader title={title} subtitle={subtitle} />
       {children}
     </ScrollScreen>

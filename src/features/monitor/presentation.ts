@@ -1,16 +1,17 @@
 import { isStale, type SurfaceKind } from '~/domain/monitor/staleness';
 import type { Reading } from '~/domain/records';
 import type { Settings } from '~/domain/settings';
-import type { MonitorState, Phase } from '~/domain/status';
+import { isAlerting, type MonitorState, type Phase } from '~/domain/status';
 import type { ZonedTime } from '~/domain/time';
 import type { Localizer } from '~/i18n/localizer';
 import type { Tone } from '~/theme/colors';
 import type { IconName } from '~/theme/icons';
+import { formatQuietEnd } from './quietTime';
 
 const NEAR_LIMIT_RATIO = 0.9;
 
-/** A phase, or the reason why the phase cannot be shown as live. */
-export type LiveStatus = Phase | 'acquiring' | 'noReading' | 'stale';
+/** A phase, the reason why it has no output, or the reason why it cannot be shown as live. */
+export type LiveStatus = Phase | 'quiet' | 'hysteresis' | 'acquiring' | 'noReading' | 'stale';
 
 export const STATUS_STYLES: Record<LiveStatus, { icon: IconName; tone: Tone }> = {
   off: { icon: 'power', tone: 'neutral' },
@@ -19,6 +20,8 @@ export const STATUS_STYLES: Record<LiveStatus, { icon: IconName; tone: Tone }> =
   nudging: { icon: 'notifications', tone: 'alert' },
   alarm: { icon: 'alarm', tone: 'alert' },
   snoozed: { icon: 'moon', tone: 'info' },
+  quiet: { icon: 'notifications-off', tone: 'info' },
+  hysteresis: { icon: 'arrow-down', tone: 'accent' },
   acquiring: { icon: 'heart-outline', tone: 'accent' },
   noReading: { icon: 'watch-outline', tone: 'neutral' },
   stale: { icon: 'time-outline', tone: 'neutral' },
@@ -40,6 +43,8 @@ export interface LiveView {
   tone: Tone;
   /** The reading that may be shown as current, if there is one. */
   reading: Reading | null;
+  /** The formatted end of quiet time, also while another status is shown. Null outside it. */
+  quietEndTime: string | null;
   /** `fraction` is bpm divided by the effective limit, from 0 to 1. */
   ring: { fraction: number; tone: Tone };
 }
@@ -56,12 +61,25 @@ function getCurrentReading({
   return isStale(now.ts - latestReading.ts, settings.samplingMode, surface) ? null : latestReading;
 }
 
-function getLiveStatus({ monitor, now }: LiveSource, reading: Reading | null): LiveStatus {
+/** Returns the end of the quiet time that `monitor` reports, or null once it has passed. */
+export function getReportedQuietUntil(monitor: MonitorState, now: ZonedTime): number | null {
+  const { phase, quietUntil } = monitor;
+  return phase !== 'off' && quietUntil !== null && now.ts < quietUntil ? quietUntil : null;
+}
+
+function getLiveStatus(
+  { monitor, settings, now }: LiveSource,
+  reading: Reading | null,
+): LiveStatus {
   if (monitor.phase === 'off') return 'off';
   if (monitor.snoozeUntil !== null) return now.ts <= monitor.snoozeUntil ? 'snoozed' : 'stale';
   if (monitor.sensorStatus === 'acquiring') return 'acquiring';
   if (monitor.sensorStatus !== 'valid') return 'noReading';
-  return reading === null ? 'stale' : monitor.phase;
+  if (reading === null) return 'stale';
+  if (getReportedQuietUntil(monitor, now) !== null) return 'quiet';
+
+  const isAlertUnderLimit = isAlerting(monitor.phase) && reading.bpm <= monitor.effectiveLimit;
+  return settings.isHysteresisEnabled && isAlertUnderLimit ? 'hysteresis' : monitor.phase;
 }
 
 function getLabel(
@@ -87,6 +105,7 @@ function presentRing(reading: Reading | null, effectiveLimit: number): LiveView[
 }
 
 export function presentLiveView(source: LiveSource, localizer: Localizer): LiveView {
+  const { monitor, now } = source;
   const reading = getCurrentReading(source);
   const status = getLiveStatus(source, reading);
   return {
@@ -94,6 +113,7 @@ export function presentLiveView(source: LiveSource, localizer: Localizer): LiveV
     label: getLabel(status, source, localizer),
     ...STATUS_STYLES[status],
     reading,
-    ring: presentRing(reading, source.monitor.effectiveLimit),
+    quietEndTime: formatQuietEnd(getReportedQuietUntil(monitor, now), now, localizer),
+    ring: presentRing(reading, monitor.effectiveLimit),
   };
 }

@@ -40,19 +40,28 @@ export function describeSettingsSync(
   return t(state.hasPendingSettings ? 'settings.sync.sending' : 'settings.sync.current');
 }
 
+interface AdaptiveLimitSettings extends Pick<
+  Settings,
+  'adaptiveLimit' | 'adaptiveOffsetBpm' | 'limitBpm'
+> {
+  /** On a low day, the stated limit is not the one in force. */
+  isReduced?: boolean;
+}
+
 /** States the limit that following the resting rate gives, or would give if it were turned on. */
 export function describeAdaptiveLimit(
-  settings: Pick<Settings, 'adaptiveLimit' | 'adaptiveOffsetBpm' | 'limitBpm'>,
+  settings: AdaptiveLimitSettings,
   restingBpm: number | null,
   { t }: Localizer,
 ): string {
-  const { adaptiveLimit, adaptiveOffsetBpm, limitBpm } = settings;
+  const { adaptiveLimit, adaptiveOffsetBpm, limitBpm, isReduced } = settings;
   if (restingBpm === null) {
     return adaptiveLimit
-      ? t('settings.adaptive.fallback', { limitBpm })
+      ? t(`settings.adaptive.${isReduced ? 'fallbackReduced' : 'fallback'}`, { limitBpm })
       : t('settings.adaptive.unknown');
   }
-  return t(adaptiveLimit ? 'settings.adaptive.active' : 'settings.adaptive.preview', {
+  const activeKey = isReduced ? 'activeReduced' : 'active';
+  return t(`settings.adaptive.${adaptiveLimit ? activeKey : 'preview'}`, {
     restingBpm,
     offsetBpm: adaptiveOffsetBpm,
     limitBpm: getAdaptiveLimit(restingBpm, adaptiveOffsetBpm),
@@ -61,24 +70,27 @@ export function describeAdaptiveLimit(
 
 export type EscalationSettings = Pick<
   Settings,
-  'limitBpm' | 'delaySec' | 'nudgeIntervalSec' | 'nudgesBeforeAlarm'
+  'limitBpm' | 'delaySec' | 'nudgeIntervalSec' | 'nudgesBeforeAlarm' | 'isAlarmEnabled'
 >;
 
 /** Describes the alerts of a rate that stays above the limit, timed from when it crosses. */
 export function presentEscalation(
-  { limitBpm, delaySec, nudgeIntervalSec, nudgesBeforeAlarm }: EscalationSettings,
+  { limitBpm, delaySec, nudgeIntervalSec, nudgesBeforeAlarm, isAlarmEnabled }: EscalationSettings,
   { t, formatSeconds }: Localizer,
 ) {
   const firstNudgeTime = formatSeconds(delaySec);
+  const values = { limitBpm, delay: firstNudgeTime, interval: formatSeconds(nudgeIntervalSec) };
+  if (!isAlarmEnabled) {
+    return {
+      firstNudgeTime,
+      alarmTime: t('settings.escalation.noAlarm'),
+      summary: t('settings.escalation.summaryWithoutAlarm', values),
+    };
+  }
   return {
     firstNudgeTime,
     alarmTime: formatSeconds(delaySec + nudgesBeforeAlarm * nudgeIntervalSec),
-    summary: t('settings.escalation.summary', {
-      limitBpm,
-      delay: firstNudgeTime,
-      count: nudgesBeforeAlarm,
-      interval: formatSeconds(nudgeIntervalSec),
-    }),
+    summary: t('settings.escalation.summary', { ...values, count: nudgesBeforeAlarm }),
   };
 }
 

@@ -1,4 +1,3 @@
-import { getBaseLimit } from '~/domain/monitor/limit';
 import { isEscalating, type MonitorState } from '~/domain/status';
 import type { ZonedTime } from '~/domain/time';
 import type { Localizer } from '~/i18n/localizer';
@@ -9,13 +8,14 @@ import {
   type LiveSource,
   type LiveView,
 } from '../monitor/presentation';
+import { selectDayLimit } from './daySelectors';
 import { getMonitoringBlocker } from './monitoringSwitch';
 
-export interface LiveReadingSource extends Pick<
+interface LiveReadingSource extends Pick<
   PhoneState,
   'settings' | 'watchStatus' | 'latestReading' | 'connectionStatus'
 > {
-  restingBpm: number | null;
+  dayLimit: number;
 }
 
 interface LiveReadingView extends LiveView {
@@ -25,13 +25,13 @@ interface LiveReadingView extends LiveView {
 }
 
 export function selectLiveReadingSource(state: PhoneState): LiveReadingSource {
-  const { settings, watchStatus, latestReading, connectionStatus, today } = state;
-  const restingBpm = today.summary?.restingBpm ?? null;
-  return { settings, watchStatus, latestReading, connectionStatus, restingBpm };
+  const { settings, watchStatus, latestReading, connectionStatus } = state;
+  const dayLimit = selectDayLimit(state);
+  return { settings, watchStatus, latestReading, connectionStatus, dayLimit };
 }
 
 /** While the watch is not monitoring, the limit comes from the phone's own settings. */
-function getMonitorState({ watchStatus, settings, restingBpm }: LiveReadingSource): MonitorState {
+function getMonitorState({ watchStatus, dayLimit }: LiveReadingSource): MonitorState {
   const isMonitoring =
     watchStatus !== null &&
     watchStatus.monitor.phase !== 'off' &&
@@ -44,7 +44,7 @@ function getMonitorState({ watchStatus, settings, restingBpm }: LiveReadingSourc
     snoozeUntil: null,
     quietUntil: null,
     sensorStatus: 'acquiring',
-    effectiveLimit: getBaseLimit(settings, restingBpm),
+    effectiveLimit: dayLimit,
   };
 }
 
@@ -73,7 +73,9 @@ function formatHeadline(
   const { t } = localizer;
   if (status === 'off')
     return t(latestReading ? 'today.headline.off' : 'today.headline.noReadingYet');
-  if (status === 'nudging' || status === 'alarm') return t(`today.headline.${status}`);
+  if (status === 'nudging' || status === 'alarm' || status === 'hysteresis') {
+    return t(`today.headline.${status}`);
+  }
   if (reading !== null && status !== 'stale') {
     return formatLimitDistance(reading.bpm, monitor.effectiveLimit, localizer);
   }
@@ -94,7 +96,9 @@ function formatDetails(
   const age = formatAge(now.ts - latestReading.ts);
   if (reading === null)
     return [firstLine, t('today.detail.lastReading', { bpm: latestReading.bpm, age })];
-  if (monitor.aboveSince === null) return [t('today.detail.limitWithAge', { limitBpm, age })];
+  if (monitor.aboveSince === null || status === 'hysteresis') {
+    return [t('today.detail.limitWithAge', { limitBpm, age })];
+  }
 
   // The watch's clock may be slightly ahead of the phone's.
   const duration = formatElapsed(Math.max(0, now.ts - monitor.aboveSince));
@@ -114,6 +118,6 @@ export function presentLiveReading(
     ...view,
     headline: formatHeadline(view, liveSource, localizer),
     details: formatDetails(view, liveSource, localizer),
-    canSnooze: view.status === monitor.phase && isEscalating(monitor.phase),
+    canSnooze: view.reading !== null && isEscalating(monitor.phase),
   };
 }

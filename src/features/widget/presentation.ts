@@ -6,11 +6,14 @@ import { getLocalDate, type ZonedTime } from '~/domain/time';
 import type { Localizer } from '~/i18n/localizer';
 import type { WidgetBody, WidgetContent, WidgetSnapshot } from '~/services/widget/homeWidget';
 import {
+  getReportedQuietUntil,
   presentLiveView,
   STATUS_STYLES,
   type LiveStatus,
   type LiveView,
 } from '../monitor/presentation';
+
+type WidgetStatus = WidgetContent['status'];
 
 export interface WidgetSource {
   /** Null before the watch's first report. */
@@ -45,10 +48,25 @@ function presentLastReading(reading: Reading | null, localizer: Localizer): Widg
   };
 }
 
-function presentContent(status: LiveStatus, body: WidgetBody, { t }: Localizer): WidgetContent {
-  const label = t(`monitor.status.${status}`);
+function presentStatus(status: LiveStatus, { t }: Localizer): WidgetStatus {
+  return { label: t(`monitor.status.${status}`), ...STATUS_STYLES[status] };
+}
+
+/** The widget has one status pill, so in quiet time another status shares it. */
+function presentLiveStatus(view: LiveView, localizer: Localizer): WidgetStatus {
+  const { t } = localizer;
+  if (view.quietEndTime === null) return presentStatus(view.status, localizer);
+  const label =
+    view.status === 'quiet'
+      ? t('widget.quietUntil', { time: view.quietEndTime })
+      : t('widget.statusWithQuiet', { status: view.label });
+  return { label, ...STATUS_STYLES.quiet };
+}
+
+function presentContent(status: WidgetStatus, body: WidgetBody, { t }: Localizer): WidgetContent {
+  const { label } = status;
   return {
-    status: { label, ...STATUS_STYLES[status] },
+    status,
     body,
     accessibilityLabel:
       body.type === 'reading'
@@ -58,10 +76,12 @@ function presentContent(status: LiveStatus, body: WidgetBody, { t }: Localizer):
 }
 
 /** Returns when the first part of `view` stops being current, or null if no part ages. */
-function getExpiryTs(view: LiveView, source: WidgetSource): number | null {
+function getExpiryTs(view: LiveView, source: WidgetSource, now: ZonedTime): number | null {
   const { monitor, settings, lastSyncAt } = source;
   const maxAgeMs = getMaxReadingAgeMs(settings.samplingMode, 'snapshot');
+  const quietUntil = monitor && getReportedQuietUntil(monitor, now);
   const expiryTimes: number[] = [];
+  if (quietUntil !== null) expiryTimes.push(quietUntil);
   if (view.reading) expiryTimes.push(view.reading.ts + maxAgeMs);
   if (view.status === 'snoozed' && monitor?.snoozeUntil) expiryTimes.push(monitor.snoozeUntil);
   if (view.status === 'acquiring' && lastSyncAt) expiryTimes.push(lastSyncAt + maxAgeMs);
@@ -76,7 +96,8 @@ export function presentWidget(
   const { monitor, latestReading, settings } = source;
   const lastReadingBody = presentLastReading(latestReading, localizer);
   if (monitor === null) {
-    return { content: presentContent('off', lastReadingBody, localizer), expiry: null };
+    const content = presentContent(presentStatus('off', localizer), lastReadingBody, localizer);
+    return { content, expiry: null };
   }
 
   const view = presentLiveView(
@@ -84,10 +105,11 @@ export function presentWidget(
     localizer,
   );
   const body = view.reading ? presentCurrentReading(view.reading, localizer) : lastReadingBody;
-  const content = presentContent(view.status, body, localizer);
-  const expiresAt = getExpiryTs(view, source);
+  const content = presentContent(presentLiveStatus(view, localizer), body, localizer);
+  const expiresAt = getExpiryTs(view, source, now);
   if (expiresAt === null) return { content, expiry: null };
 
-  const staleContent = presentContent('stale', lastReadingBody, localizer);
+  const staleStatus = presentStatus('stale', localizer);
+  const staleContent = presentContent(staleStatus, lastReadingBody, localizer);
   return { content, expiry: { expiresAt, staleContent } };
 }

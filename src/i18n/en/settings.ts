@@ -30,13 +30,19 @@ export const settings = {
     title: 'Follow my resting rate',
     preview: 'Resting {{restingBpm}} + {{offsetBpm}} would be {{limitBpm}} bpm',
     active: 'Resting {{restingBpm}} + {{offsetBpm}} is {{limitBpm}} bpm today',
+    activeReduced: 'Resting {{restingBpm}} + {{offsetBpm}} is {{limitBpm}} bpm on a usual day',
+    fallbackReduced: 'No resting rate for today yet, so your fixed limit applies.',
     unknown: 'Uses your last 3 days. No resting rate for today yet.',
     fallback: 'No resting rate for today yet, so your limit of {{limitBpm}} bpm applies.',
     fixedLimitHint: 'Used only on days without a resting rate.',
   },
+  reducedLimit: { title: 'Low day: {{value}}', body: 'Your usual setting returns at midnight.' },
   escalation: {
     firstNudge: 'Nudge',
     alarm: 'Alarm',
+    noAlarm: 'Off',
+    summaryWithoutAlarm:
+      'Above {{limitBpm}} for {{delay}}, you get a nudge every {{interval}}, and no alarm.',
     summary_one:
       'Above {{limitBpm}} for {{delay}}, you get one nudge, then the alarm {{interval}} later.',
     summary_other:
@@ -55,6 +61,8 @@ export const settings = {
       phoneFailed: 'Played on your watch, but not on your phone.',
       bothFailed: 'Couldn’t play it. Please try again.',
     },
+    noteWithoutAlarm:
+      'When your watch is muted, nudges vibrate instead. The alarm is off in Gentler alerts.',
     note: 'When your watch is muted, nudges vibrate instead. The alarm plays as chosen and also vibrates.',
   },
   budgetNote: 'Starts again at midnight. Snoozed time counts too.',
@@ -67,6 +75,11 @@ export const settings = {
     balanced: { title: 'Balanced', battery: 'Uses more battery.' },
     fastest: { title: 'Fastest', battery: 'Uses the most battery.' },
     subtitle: 'Up to {{wait}} between checks.\n{{battery}}',
+    triggered: {
+      title: 'Check sooner when I move',
+      subtitle: 'Adds short checks when you take steps or get closer to your limit.',
+      permissionReason: 'Without it, Lento can’t tell when you move.',
+    },
     note: 'Near or above your limit, your watch measures continuously in every mode.',
   },
   about: { disclaimerTitle: 'Please keep in mind', version: 'Lento {{version}}' },

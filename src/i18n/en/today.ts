@@ -14,6 +14,7 @@ export const today = {
     overLimit: '{{count}} over your limit',
     nudging: 'Time for a rest',
     alarm: 'Stop and rest',
+    hysteresis: 'Keep resting',
   },
   detail: {
     limit: 'Limit {{limitBpm}}',
@@ -42,6 +43,14 @@ export const today = {
     pending: 'Snoozing…',
     failed: 'Couldn’t reach your watch. Tap its screen to snooze.',
   },
+  quiet: {
+    title: 'Quiet time',
+    off: 'Pause alerts',
+    on: 'Until {{time}}',
+    description: 'No nudges or alarm. Recording and your budget carry on.',
+    disconnected: 'Your watch isn’t connected. A change applies once it is.',
+  },
+  changePending: 'Waiting for watch',
   budget: {
     title: 'Daily budget',
     used: '{{usedMin}} of {{budgetMin}} used',

@@ -1,6 +1,8 @@
 export const widget = {
   name: 'Heart rate',
   description: 'Your latest reading from the watch',
+  quietUntil: 'Quiet till {{time}}',
+  statusWithQuiet: '{{status}} · Quiet',
   readingTime: 'at {{time}}',
   lastReading: 'Last reading {{bpm}} bpm',
   lastReadingTime: '{{date}} at {{time}}',

@@ -17,6 +17,7 @@ export function ActivitySection() {
       <StepsSwitchRow
         title={t('settings.activity.title')}
         subtitle={t('settings.activity.subtitle')}
+        permissionReason={t('permissions.banner.stepsBody')}
         value={activityAware}
         onChange={(isOn) => updateSettings({ activityAware: isOn })}
       />

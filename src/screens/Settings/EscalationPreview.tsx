@@ -22,7 +22,11 @@ export function EscalationPreview(settings: EscalationSettings) {
             <View style={[styles.line, { backgroundColor: colors.border }]} />
           </View>
         ))}
-        <Icon name="triangle" color="alert" />
+        {settings.isAlarmEnabled ? (
+          <Icon name="triangle" color="alert" />
+        ) : (
+          <Icon name="repeat" color="warning" />
+        )}
       </View>
       <View style={styles.labels}>
         <View>

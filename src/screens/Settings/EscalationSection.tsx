@@ -1,16 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { SliderRow } from '~/components/controls/SliderRow';
+import { LinkRow } from '~/components/lists/LinkRow';
 import { ListSection } from '~/components/lists/ListSection';
-import { getBaseLimit } from '~/domain/monitor/limit';
 import { useNumericSetting } from '~/features/settings/useNumericSetting';
-import { useRestingBpm } from '~/features/settings/useRestingBpm';
+import { selectDayLimit } from '~/features/today/daySelectors';
+import type { TabScreenProps } from '~/navigation/routes';
 import { usePhoneState } from '~/state/phoneContext';
 import { EscalationPreview } from './EscalationPreview';
 
 export function EscalationSection() {
   const { t } = useTranslation();
-  const restingBpm = useRestingBpm();
-  const limitBpm = usePhoneState((state) => getBaseLimit(state.settings, restingBpm));
+  const navigation = useNavigation<TabScreenProps<'Settings'>['navigation']>();
+  const limitBpm = usePhoneState(selectDayLimit);
+  const isAlarmEnabled = usePhoneState((state) => state.settings.isAlarmEnabled);
   const delay = useNumericSetting('delaySec');
   const interval = useNumericSetting('nudgeIntervalSec');
   const nudgeCount = useNumericSetting('nudgesBeforeAlarm');
@@ -23,11 +26,18 @@ export function EscalationSection() {
         delaySec={delay.value}
         nudgeIntervalSec={interval.value}
         nudgesBeforeAlarm={nudgeCount.value}
+        isAlarmEnabled={isAlarmEnabled}
       />
       <SliderRow {...delay} />
       <SliderRow {...interval} />
-      <SliderRow {...nudgeCount} />
+      {isAlarmEnabled && <SliderRow {...nudgeCount} />}
       <SliderRow {...snooze} />
+      <LinkRow
+        icon="volume-low-outline"
+        title={t('alertOptions.title')}
+        subtitle={t('alertOptions.summary')}
+        onPress={() => navigation.navigate('AlertOptions')}
+      />
     </ListSection>
   );
 }

@@ -4,8 +4,10 @@ import { ListSection } from '~/components/lists/ListSection';
 import { describeAdaptiveLimit } from '~/features/settings/presentation';
 import { useNumericSetting } from '~/features/settings/useNumericSetting';
 import { useRestingBpm } from '~/features/settings/useRestingBpm';
+import { selectDayLimit, selectIsLimitReduced } from '~/features/today/daySelectors';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { usePhoneRuntime, usePhoneState } from '~/state/phoneContext';
+import { ReducedLimitNotice } from './ReducedLimitNotice';
 
 export function LimitSection() {
   const localizer = useLocalizer();
@@ -15,11 +17,19 @@ export function LimitSection() {
   const limit = useNumericSetting('limitBpm');
   const offset = useNumericSetting('adaptiveOffsetBpm');
   const restingBpm = useRestingBpm();
+  const isReduced = usePhoneState(selectIsLimitReduced);
+  const dayLimit = usePhoneState(selectDayLimit);
   const hasRestingRate = restingBpm !== null;
-  const draftSettings = { adaptiveLimit, adaptiveOffsetBpm: offset.value, limitBpm: limit.value };
+  const draftSettings = {
+    adaptiveLimit,
+    adaptiveOffsetBpm: offset.value,
+    limitBpm: limit.value,
+    isReduced,
+  };
 
   return (
     <ListSection title={t('settings.sections.limit')}>
+      {isReduced && <ReducedLimitNotice valueText={t('common.bpmValue', { bpm: dayLimit })} />}
       <SliderRow
         {...limit}
         hint={adaptiveLimit && hasRestingRate ? t('settings.adaptive.fixedLimitHint') : undefined}

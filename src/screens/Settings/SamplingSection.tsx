@@ -4,12 +4,14 @@ import { SAMPLING_MODES } from '~/domain/settings';
 import { presentSamplingMode } from '~/features/settings/presentation';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { usePhoneRuntime, usePhoneState } from '~/state/phoneContext';
+import { StepsSwitchRow } from './StepsSwitchRow';
 
 export function SamplingSection() {
   const localizer = useLocalizer();
   const { t } = localizer;
   const { updateSettings } = usePhoneRuntime();
   const selectedMode = usePhoneState((state) => state.settings.samplingMode);
+  const isTriggered = usePhoneState((state) => state.settings.isTriggeredSamplingEnabled);
 
   return (
     <ListSection title={t('settings.sections.sampling')} note={t('settings.sampling.note')}>
@@ -21,6 +23,13 @@ export function SamplingSection() {
           onSelect={() => updateSettings({ samplingMode })}
         />
       ))}
+      <StepsSwitchRow
+        title={t('settings.sampling.triggered.title')}
+        subtitle={t('settings.sampling.triggered.subtitle')}
+        permissionReason={t('settings.sampling.triggered.permissionReason')}
+        value={isTriggered}
+        onChange={(isOn) => updateSettings({ isTriggeredSamplingEnabled: isOn })}
+      />
     </ListSection>
   );
 }

@@ -11,12 +11,18 @@ import { spacing } from '~/theme/tokens';
 interface StepsSwitchRowProps {
   title: string;
   subtitle: string;
+  /** States what the setting loses without the permission. */
+  permissionReason: string;
   value: boolean;
   onChange: (value: boolean) => void;
 }
 
 /** The switch of a setting that needs the watch's steps permission. Turning it on requests that. */
-export function StepsSwitchRow({ onChange, ...switchProps }: StepsSwitchRowProps) {
+export function StepsSwitchRow({
+  permissionReason,
+  onChange,
+  ...switchProps
+}: StepsSwitchRowProps) {
   const { t } = useTranslation();
   const isGranted = usePhoneState((state) => state.watchStatus?.permissions.steps === 'granted');
   const { requestPermission, isPending, message } = usePermissionRequest('steps');
@@ -34,7 +40,7 @@ export function StepsSwitchRow({ onChange, ...switchProps }: StepsSwitchRowProps
           <Banner
             icon="walk-outline"
             title={t('permissions.banner.stepsTitle')}
-            body={t('permissions.banner.stepsBody')}
+            body={permissionReason}
           >
             <Button
               label={t('permissions.allow')}

@@ -5,6 +5,7 @@ import { CardTitle } from '~/components/cards/CardTitle';
 import { KeyFigure } from '~/components/charts/KeyFigure';
 import { AppText } from '~/components/primitives/AppText';
 import { presentBudget } from '~/features/today/budget';
+import { selectConfirmedDayValues } from '~/features/today/daySelectors';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { usePhoneState } from '~/state/phoneContext';
 import { spacing } from '~/theme/tokens';
@@ -14,8 +15,12 @@ export function BudgetCard() {
   const localizer = useLocalizer();
   const { t } = localizer;
   const { remaining, usage, fraction, tone } = usePhoneState(
-    useShallow(({ settings, today }) =>
-      presentBudget(settings.dailyBudgetMin, today.summary?.minutesAbove ?? 0, localizer),
+    useShallow((state) =>
+      presentBudget(
+        selectConfirmedDayValues(state).budgetMin,
+        state.today.summary?.minutesAbove ?? 0,
+        localizer,
+      ),
     ),
   );
   const isOverBudget = tone === 'alert';

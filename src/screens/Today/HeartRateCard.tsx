@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { Card } from '~/components/cards/Card';
 import { CardTitle } from '~/components/cards/CardTitle';
 import { DayGraph } from '~/components/charts/DayGraph';
-import { getBaseLimit } from '~/domain/monitor/limit';
 import { MS_PER_MIN } from '~/domain/time';
+import { selectConfirmedDayValues } from '~/features/today/daySelectors';
 import { getLastKnownBucketIndex } from '~/features/today/lastKnownBucket';
 import { useNow } from '~/hooks/useNow';
 import { usePhoneRuntime, usePhoneState } from '~/state/phoneContext';
@@ -17,9 +17,7 @@ export function HeartRateCard() {
   const now = useNow(clock, useIsFocused() ? MS_PER_MIN : null);
   const buckets = usePhoneState((state) => state.today.buckets);
   const events = usePhoneState((state) => state.today.events);
-  const limitBpm = usePhoneState(({ settings, today }) =>
-    getBaseLimit(settings, today.summary?.restingBpm ?? null),
-  );
+  const limitBpm = usePhoneState((state) => selectConfirmedDayValues(state).limitBpm);
   const currentBucketIndex = usePhoneState((state) => getLastKnownBucketIndex(state, now));
 
   return (

@@ -5,6 +5,7 @@ import { StatusPill } from '~/components/cards/StatusPill';
 import { Ring } from '~/components/charts/Ring';
 import { AppText } from '~/components/primitives/AppText';
 import { MS_PER_SEC } from '~/domain/time';
+import { STATUS_STYLES } from '~/features/monitor/presentation';
 import { presentLiveReading, selectLiveReadingSource } from '~/features/today/liveReading';
 import { useLayoutWidth } from '~/hooks/useLayoutWidth';
 import { useLocalizer } from '~/hooks/useLocalizer';
@@ -26,15 +27,21 @@ export function LiveReading() {
   const now = useNow(clock, useIsFocused() ? MS_PER_SEC : null);
   const view = presentLiveReading(source, now, localizer);
   const spokenBpm = view.reading ? [t('common.bpmValue', { bpm: view.reading.bpm })] : [];
-  const spokenLabel = [view.label, ...spokenBpm, view.headline, ...view.details].join('. ');
+  const quietPill = { ...STATUS_STYLES.quiet, label: t('monitor.status.quiet') };
+  const pills = view.quietEndTime === null || view.status === 'quiet' ? [view] : [view, quietPill];
+  const spokenStatuses = pills.map((pill) => pill.label);
+  const spokenLabel = [...spokenStatuses, ...spokenBpm, view.headline, ...view.details].join('. ');
 
   const container = useLayoutWidth();
   const unitLabel = useLayoutWidth();
   const rowWidth = RING_SIZE_DP + spacing.md + unitLabel.width * TEXT_WIDTH_FACTOR;
-  const layout = container.width > 0 && container.width < rowWidth ? stackedStyles : rowStyles;
+  const isStacked = container.width > 0 && container.width < rowWidth;
+  const layout = isStacked ? stackedStyles : rowStyles;
 
   return (
     <>
+      {/* A stacked reading can be taller than the screen, so the button precedes it. */}
+      {view.canSnooze && isStacked && <SnoozeButton />}
       <View
         accessible
         aria-label={spokenLabel}
@@ -60,7 +67,11 @@ export function LiveReading() {
           </AppText>
         </Ring>
         <View style={layout.texts}>
-          <StatusPill icon={view.icon} label={view.label} tone={view.tone} />
+          <View style={[styles.pills, layout.pills]}>
+            {pills.map(({ icon, label, tone }) => (
+              <StatusPill key={icon} icon={icon} label={label} tone={tone} />
+            ))}
+          </View>
           <AppText variant="headline" style={[styles.headline, layout.text]}>
             {view.headline}
           </AppText>
@@ -69,24 +80,27 @@ export function LiveReading() {
           </AppText>
         </View>
       </View>
-      {view.canSnooze && <SnoozeButton />}
+      {view.canSnooze && !isStacked && <SnoozeButton />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   numeral: { fontSize: 48, fontVariant: ['proportional-nums'], marginBottom: -spacing.xxs },
+  pills: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xxs },
   headline: { paddingTop: spacing.xs, paddingBottom: 2 },
 });
 
 const rowStyles = StyleSheet.create({
   container: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1, alignItems: 'flex-start' },
+  pills: { justifyContent: 'flex-start' },
   text: { textAlign: 'auto' },
 });
 
 const stackedStyles = StyleSheet.create({
   container: { alignItems: 'center' },
   texts: { alignSelf: 'stretch', alignItems: 'center' },
+  pills: { justifyContent: 'center' },
   text: { textAlign: 'center' },
 });

@@ -5,17 +5,24 @@ import { createTestLocalizer } from '../../support/createTestLocalizer';
 const localizer = createTestLocalizer();
 const NOW_TS = Date.parse('2027-01-09T10:00:00Z');
 
-function createView({ bpm = 82, ageSec = 0, surface = 'screen', ...monitor }) {
+function createView({
+  bpm = 82,
+  ageSec = 0,
+  surface = 'screen',
+  isHysteresisEnabled = false,
+  ...monitor
+}) {
   const source = {
     monitor: {
       phase: 'watching',
       sensorStatus: 'valid',
       snoozeUntil: null,
+      quietUntil: null,
       effectiveLimit: 100,
       ...monitor,
     },
     latestReading: { ts: NOW_TS - ageSec * 1000, bpm },
-    settings: DEFAULT_SETTINGS,
+    settings: { ...DEFAULT_SETTINGS, isHysteresisEnabled },
     now: { ts: NOW_TS, utcOffsetMin: 0 },
     surface,
   };
@@ -57,4 +64,33 @@ describe('presentLiveView', () => {
       expect(view.label).toBe(expectedLabel);
     },
   );
+});
+
+describe('quiet time', () => {
+  const quietUntil = Date.parse('2027-01-09T12:00:00Z');
+
+  it.each([
+    [{}, 'quiet'],
+    [{ sensorStatus: 'offWrist' }, 'noReading'],
+    [{ phase: 'snoozed', snoozeUntil: NOW_TS + 1000 }, 'snoozed'],
+  ])('states its end for %j with the status %s', (source, status) => {
+    expect(createView({ ...source, quietUntil })).toMatchObject({ status, quietEndTime: '12:00' });
+  });
+
+  it.each([
+    [{ quietUntil: NOW_TS }, 'watching'],
+    [{ quietUntil, phase: 'off' }, 'off'],
+  ])('is not shown for %j', (source, status) => {
+    expect(createView(source)).toMatchObject({ status, quietEndTime: null });
+  });
+});
+
+describe('hysteresis', () => {
+  it.each([
+    { phase: 'alarm', bpm: 100, expectedLabel: 'Settling' },
+    { phase: 'alarm', bpm: 101, expectedLabel: 'Alarm' },
+    { phase: 'watching', bpm: 98, expectedLabel: 'Watching' },
+  ])('labels $phase at $bpm bpm "$expectedLabel"', ({ expectedLabel, ...source }) => {
+    expect(createView({ ...source, isHysteresisEnabled: true }).label).toBe(expectedLabel);
+  });
 });

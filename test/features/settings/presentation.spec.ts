@@ -53,8 +53,32 @@ describe('describeAdaptiveLimit', () => {
   });
 });
 
+describe('describeAdaptiveLimit on a low day', () => {
+  it.each([
+    [62, 'Resting 62 + 15 is 77 bpm on a usual day'],
+    [null, 'No resting rate for today yet, so your fixed limit applies.'],
+  ])('claims no limit for today when restingBpm is %s', (restingBpm, expectedText) => {
+    const settings = { adaptiveLimit: true, adaptiveOffsetBpm: 15, limitBpm: 100, isReduced: true };
+
+    expect(describeAdaptiveLimit(settings, restingBpm, localizer)).toBe(expectedText);
+  });
+});
+
 describe('presentEscalation', () => {
-  const settings = { limitBpm: 100, delaySec: 10, nudgeIntervalSec: 60, nudgesBeforeAlarm: 3 };
+  const settings = {
+    limitBpm: 100,
+    delaySec: 10,
+    nudgeIntervalSec: 60,
+    nudgesBeforeAlarm: 3,
+    isAlarmEnabled: true,
+  };
+
+  it('describes repeating nudges when the alarm is disabled', () => {
+    expect(presentEscalation({ ...settings, isAlarmEnabled: false }, localizer)).toMatchObject({
+      alarmTime: 'Off',
+      summary: 'Above 100 for 10 s, you get a nudge every 1 min, and no alarm.',
+    });
+  });
 
   it('places the alarm one interval after the last nudge', () => {
     expect(presentEscalation(settings, localizer)).toMatchObject({

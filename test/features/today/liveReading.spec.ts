@@ -103,3 +103,24 @@ describe('presentLiveReading', () => {
     expect(presentPhoneReading(pair)).toMatchObject({ label: 'Off', reading: null });
   });
 });
+
+describe('presentLiveReading with optional settings', () => {
+  it('shows the limit of a low day while monitoring is off', () => {
+    const pair = createTestPair({ reducedLimitDate: '2027-01-09' }, { isRunning: false });
+
+    expect(presentPhoneReading(pair).details).toEqual(['Limit 90']);
+  });
+
+  it('does not say above during a dip that hysteresis ignores', () => {
+    const pair = createTestPair({ isHysteresisEnabled: true });
+    pair.watch.simulateHeartRate({ bpm: 108, durationSec: 15 });
+
+    pair.watch.simulateHeartRate({ bpm: 98, durationSec: 3 });
+
+    expect(presentPhoneReading(pair)).toMatchObject({
+      label: 'Settling',
+      headline: 'Keep resting',
+      details: ['Limit 100 · just now'],
+    });
+  });
+});

@@ -21,6 +21,7 @@ const WATCHING: MonitorState = {
   aboveSince: null,
   nudgeCount: 0,
   snoozeUntil: null,
+  quietUntil: null,
   sensorStatus: 'valid',
   effectiveLimit: 100,
 };
@@ -91,5 +92,26 @@ describe('expiry', () => {
 
   it('is absent while monitoring is off', () => {
     expect(presentTestWidget({ monitor: { ...WATCHING, phase: 'off' } }).expiry).toBeNull();
+  });
+});
+
+describe('quiet time', () => {
+  const monitor = { ...WATCHING, quietUntil: getTs('19:45') };
+  const offWristMonitor: MonitorState = { ...monitor, sensorStatus: 'offWrist' };
+
+  it.each([
+    ['Quiet till 19:45', monitor],
+    ['No reading · Quiet', offWristMonitor],
+  ])('shows "%s" with the quiet icon', (label, quietMonitor) => {
+    const { content } = presentTestWidget({ monitor: quietMonitor });
+
+    expect(content.status).toEqual({ label, icon: 'notifications-off', tone: 'info' });
+  });
+
+  it.each([monitor, offWristMonitor])('expires at its end when $sensorStatus', (quietMonitor) => {
+    expect(presentTestWidget({ monitor: quietMonitor }).expiry).toMatchObject({
+      expiresAt: getTs('19:45'),
+      staleContent: { status: { label: 'Out of date' } },
+    });
   });
 });

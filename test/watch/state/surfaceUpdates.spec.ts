@@ -169,3 +169,37 @@ describe('without the app', () => {
     expect(getTile(watch)?.footerText).toBe('30 min left');
   });
 });
+
+describe('optional settings', () => {
+  it('shows a mute at once', () => {
+    const watch = createTestWatch();
+
+    watch.runtime.updateSettings({ alertsMutedUntil: watch.timeline.getTs() + MS_PER_HOUR });
+
+    expect(getComplication(watch)?.quietTitle).toBe('Quiet');
+  });
+
+  it('returns to watching when quiet hours end', () => {
+    const watch = createTestWatch({ quietHours: { startMin: 0, endMin: 601 } });
+
+    watch.timeline.advanceBy(MS_PER_MIN);
+
+    expect(getComplication(watch)?.description).toMatch(/^Lento: Watching/);
+  });
+
+  it('shows the halved budget of a low day as a full gauge', () => {
+    const watch = createTestWatch();
+
+    watch.runtime.updateSettings({ reducedLimitDate: '2027-01-09' });
+
+    expect(getTile(watch)).toMatchObject({ footerText: '15 min left', budgetFraction: 1 });
+  });
+
+  it('shows the whole budget on the day after a low day while monitoring is off', () => {
+    const watch = createTestWatch({ reducedLimitDate: '2027-01-09' }, { isRunning: false });
+
+    watch.timeline.advanceBy(15 * MS_PER_HOUR);
+
+    expect(getTile(watch)?.footerText).toBe('30 min left');
+  });
+});

@@ -1,5 +1,7 @@
 /** Colours are `#RRGGBB`. */
 export interface TileContent {
+  /** In quiet time, two lines and an icon that replace the title. */
+  quietNotice?: { title: string; detail: string };
   bpmText: string;
   unitText: string;
   statusText: string;
@@ -15,6 +17,8 @@ export interface TileContent {
 
 export interface ComplicationContent {
   text: string;
+  /** In quiet time, a title of at most 7 characters that comes with the quiet icon. */
+  quietTitle?: string;
   /** From 0 to `rangeMax`. */
   rangeValue: number;
   rangeMax: number;

@@ -27,9 +27,11 @@ function getStatusKey(state: WatchState, now: Instant): string {
   return [
     phase,
     monitor.sensorStatus,
+    monitor.quietUntil,
     hasReading,
     isStartBlocked,
     summary.date,
+    summary.budgetMin,
     now.utcOffsetMin,
   ].join();
 }

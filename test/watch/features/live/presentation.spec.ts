@@ -9,6 +9,7 @@ const monitor: MonitorState = {
   aboveSince: null,
   nudgeCount: 0,
   snoozeUntil: null,
+  quietUntil: null,
   sensorStatus: 'valid',
   effectiveLimit: 100,
 };

@@ -1,7 +1,8 @@
-import { getLimitSetting, presentStepper } from '~watch/features/quickSettings/presentation';
+import { DEFAULT_SETTINGS, type Settings } from '~/domain/settings';
+import { getLimitSettingName, presentStepper } from '~watch/features/quickSettings/presentation';
 import { createTestLocalizer } from '../../../support/createTestLocalizer';
 
-describe('getLimitSetting', () => {
+describe('getLimitSettingName', () => {
   it.each([
     { isAdaptive: false, restingBpm: 62, expectedName: 'limitBpm' },
     { isAdaptive: true, restingBpm: null, expectedName: 'limitBpm' },
@@ -9,16 +10,25 @@ describe('getLimitSetting', () => {
   ])(
     'selects $expectedName when isAdaptive is $isAdaptive and restingBpm is $restingBpm',
     ({ isAdaptive, restingBpm, expectedName }) => {
-      expect(getLimitSetting(isAdaptive, restingBpm).name).toBe(expectedName);
+      expect(getLimitSettingName(isAdaptive, restingBpm)).toBe(expectedName);
     },
   );
 });
 
 describe('presentStepper', () => {
   const localizer = createTestLocalizer();
+  const createSource = (settings: Partial<Settings>) => ({
+    settings: { ...DEFAULT_SETTINGS, ...settings },
+    date: '2027-01-09',
+    restingBpm: 62,
+  });
 
   it('shows the adaptive offset with the limit that results from it', () => {
-    const view = presentStepper({ name: 'adaptiveOffsetBpm', restingBpm: 62 }, 15, localizer);
+    const view = presentStepper(
+      'adaptiveOffsetBpm',
+      createSource({ adaptiveLimit: true }),
+      localizer,
+    );
 
     expect(view).toEqual({
       title: 'Limit',
@@ -28,8 +38,20 @@ describe('presentStepper', () => {
     });
   });
 
+  it.each([
+    { name: 'limitBpm', adaptiveLimit: false, shownValue: 90 },
+    { name: 'adaptiveOffsetBpm', adaptiveLimit: true, shownValue: 67 },
+  ] as const)('shows $name as $shownValue on a low day', ({ name, adaptiveLimit, shownValue }) => {
+    const source = createSource({ adaptiveLimit, reducedLimitDate: '2027-01-09' });
+
+    expect(presentStepper(name, source, localizer)).toMatchObject({
+      shownValue,
+      detail: 'low day',
+    });
+  });
+
   it('shows the snooze length with its unit', () => {
-    const view = presentStepper({ name: 'snoozeMin' }, 10, localizer);
+    const view = presentStepper('snoozeMin', createSource({ snoozeMin: 10 }), localizer);
 
     expect(view).toMatchObject({ title: 'Snooze', shownValue: 10, unit: 'min' });
   });

@@ -24,6 +24,7 @@ const SOURCE: SurfaceSource = {
     aboveSince: null,
     nudgeCount: 0,
     snoozeUntil: null,
+    quietUntil: null,
     sensorStatus: 'valid',
     effectiveLimit: 100,
   },
@@ -142,5 +143,35 @@ describe('presentComplication', () => {
       rangeMax: 100,
       description: 'Lento: Out of date',
     });
+  });
+});
+
+describe('quiet time', () => {
+  const quietUntil = getTs('19:45');
+
+  it.each([
+    ['valid', 'Recording'],
+    ['offWrist', 'No reading'],
+  ] as const)('is on the tile when the sensor is %s', (sensorStatus, statusText) => {
+    expect(
+      presentTile(createSource({ quietUntil, sensorStatus }), localizer).current,
+    ).toMatchObject({
+      quietNotice: { title: 'Quiet', detail: 'until 19:45' },
+      statusText,
+    });
+  });
+
+  it('is the title of the complication', () => {
+    expect(presentComplication(createSource({ quietUntil }), localizer).current).toMatchObject({
+      quietTitle: 'Quiet',
+      description: 'Lento: Quiet until 19:45. Recording, 82 bpm at 19:41',
+    });
+  });
+
+  it('is absent from a snapshot from its end onward', () => {
+    const { expiryTs, stale } = presentTile(createSource({ quietUntil }), localizer);
+
+    expect(expiryTs).toBe(quietUntil);
+    expect(stale.quietNotice).toBeUndefined();
   });
 });

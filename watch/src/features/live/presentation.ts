@@ -28,13 +28,20 @@ interface Readout extends LiveView {
   detail: string;
 }
 
+/** The line above the label already says "Quiet", so the label of that status gives its end. */
+function getDialLabel({ status, label, quietEndTime }: LiveView, { t }: Localizer): string {
+  if (status !== 'quiet' || quietEndTime === null) return label;
+  return t('monitor.quiet.endTime', { time: quietEndTime });
+}
+
 export function presentReadout(
   source: ReadoutSource,
   now: ZonedTime,
   localizer: Localizer,
 ): Readout {
   const { t, formatAge } = localizer;
-  const view = presentLiveView({ ...source, now, surface: 'screen' }, localizer);
+  const liveView = presentLiveView({ ...source, now, surface: 'screen' }, localizer);
+  const view = { ...liveView, label: getDialLabel(liveView, localizer) };
   if (source.isStartBlocked) return { ...view, detail: t('watch.live.startBlocked') };
 
   const limit = source.monitor.effectiveLimit;

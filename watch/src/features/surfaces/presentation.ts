@@ -7,7 +7,7 @@ function formatBpm({ reading }: SurfaceView, { t }: Localizer): string {
   return reading === null ? t('surfaces.noValue') : String(reading.bpm);
 }
 
-function describeState({ label, reading }: SurfaceView, { t, formatTime }: Localizer): string {
+function describeReading({ label, reading }: SurfaceView, { t, formatTime }: Localizer): string {
   if (reading === null) return label;
   return t('surfaces.readingDescription', {
     status: label,
@@ -16,25 +16,42 @@ function describeState({ label, reading }: SurfaceView, { t, formatTime }: Local
   });
 }
 
+function describeState(view: SurfaceView, localizer: Localizer): string {
+  const state = describeReading(view, localizer);
+  if (view.quietEndTime === null) return state;
+  return localizer.t('surfaces.quietDescription', { time: view.quietEndTime, state });
+}
+
+function presentQuietNotice(
+  { quietEndTime }: SurfaceView,
+  { t }: Localizer,
+): TileContent['quietNotice'] {
+  if (quietEndTime === null) return undefined;
+  return {
+    title: t('monitor.status.quiet'),
+    detail: t('monitor.quiet.endTime', { time: quietEndTime }),
+  };
+}
+
 function presentBudget(
-  { remainingBudgetMin }: SurfaceView,
-  budgetMin: number,
+  { budget, quietEndTime }: SurfaceView,
   { t }: Localizer,
 ): Pick<TileContent, 'budgetFraction' | 'footerText'> {
-  if (remainingBudgetMin === null) {
-    return { budgetFraction: null, footerText: t('surfaces.tapToOpen') };
-  }
-  return {
-    budgetFraction: budgetMin === 0 ? 0 : Math.min(1, remainingBudgetMin / budgetMin),
-    footerText: t('monitor.minutesLeft', { count: remainingBudgetMin }),
-  };
+  if (budget === null) return { budgetFraction: null, footerText: t('surfaces.tapToOpen') };
+
+  const { remainingMin, totalMin } = budget;
+  const footerText = t('monitor.minutesLeft', { count: remainingMin });
+  // The second line of the quiet notice takes the height of the gauge.
+  if (quietEndTime !== null) return { budgetFraction: null, footerText };
+  return { budgetFraction: totalMin === 0 ? 0 : Math.min(1, remainingMin / totalMin), footerText };
 }
 
 export function presentTile(source: SurfaceSource, localizer: Localizer): Snapshot<TileContent> {
   const { t, formatTime } = localizer;
   return presentSnapshot(source, localizer, (view) => {
-    const budget = presentBudget(view, source.settings.dailyBudgetMin, localizer);
+    const budget = presentBudget(view, localizer);
     return {
+      quietNotice: presentQuietNotice(view, localizer),
       bpmText: formatBpm(view, localizer),
       unitText: t('common.bpm'),
       statusText: view.label,
@@ -57,6 +74,7 @@ export function presentComplication(
   const { effectiveLimit } = source.monitor;
   return presentSnapshot(source, localizer, (view) => ({
     text: formatBpm(view, localizer),
+    quietTitle: presentQuietNotice(view, localizer)?.title,
     rangeValue: Math.min(view.reading?.bpm ?? 0, effectiveLimit),
     rangeMax: effectiveLimit,
     description: localizer.t('surfaces.complicationDescription', {

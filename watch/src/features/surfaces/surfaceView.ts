@@ -1,7 +1,9 @@
 import { getRemainingBudgetMin } from '~/domain/monitor/budget';
+import { getDayBudgetMin } from '~/domain/monitor/reducedLimit';
 import { getMaxReadingAgeMs } from '~/domain/monitor/staleness';
 import type { DailySummary, Reading } from '~/domain/records';
 import {
+  addDays,
   getLocalDate,
   getMsUntilMidnight,
   getTimeOfDayMs,
@@ -9,6 +11,7 @@ import {
   type ZonedTime,
 } from '~/domain/time';
 import {
+  getReportedQuietUntil,
   presentLiveView,
   STATUS_STYLES,
   type LiveSource,
@@ -31,8 +34,9 @@ export interface SurfaceView {
   label: string;
   tone: Tone;
   reading: Reading | null;
+  quietEndTime: string | null;
   /** Null when the minutes left are unknown. */
-  remainingBudgetMin: number | null;
+  budget: { remainingMin: number; totalMin: number } | null;
 }
 
 function getValidFromTs({ reading }: LiveView, now: ZonedTime): number {
@@ -43,6 +47,8 @@ function getValidFromTs({ reading }: LiveView, now: ZonedTime): number {
 function getExpiryTs(view: LiveView, { monitor, settings, now }: SurfaceSource): number {
   const maxAgeMs = getMaxReadingAgeMs(settings.samplingMode, 'snapshot');
   const expiryTimes = [now.ts + getMsUntilMidnight(now)];
+  const quietUntil = getReportedQuietUntil(monitor, now);
+  if (quietUntil !== null) expiryTimes.push(quietUntil);
   if (view.reading !== null) expiryTimes.push(view.reading.ts + maxAgeMs);
   if (view.status === 'acquiring') expiryTimes.push(now.ts + maxAgeMs);
   if (view.status === 'snoozed' && monitor.snoozeUntil !== null) {
@@ -53,26 +59,36 @@ function getExpiryTs(view: LiveView, { monitor, settings, now }: SurfaceSource):
 
 function presentCurrentView(view: LiveView, source: SurfaceSource, { t }: Localizer): SurfaceView {
   const { summary, settings, now, isStartBlocked } = source;
-  const remainingBudgetMin =
-    summary.date === getLocalDate(now) ? getRemainingBudgetMin(summary) : settings.dailyBudgetMin;
+  const { status, tone, reading, quietEndTime } = view;
+  const date = getLocalDate(now);
+  const totalMin = getDayBudgetMin(settings, date);
+  const remainingMin = summary.date === date ? getRemainingBudgetMin(summary) : totalMin;
+  const budget = { remainingMin, totalMin };
   if (isStartBlocked) {
-    return { label: t('surfaces.tapToResume'), tone: 'warning', reading: null, remainingBudgetMin };
+    const label = t('surfaces.tapToResume');
+    return { label, tone: 'warning', reading: null, quietEndTime: null, budget };
   }
-  return { label: view.label, tone: view.tone, reading: view.reading, remainingBudgetMin };
+  // Quiet time has its own line, so the status line says what continues during it.
+  const label = status === 'quiet' ? t('monitor.quiet.recording') : view.label;
+  return { label, tone, reading, quietEndTime, budget };
 }
 
 function presentStaleView(
   current: SurfaceView,
-  { monitor, settings }: SurfaceSource,
+  { monitor, settings, now }: SurfaceSource,
   { t }: Localizer,
 ): SurfaceView {
   // Monitoring cannot start without a new snapshot, so only the budget changes on the next day.
-  if (monitor.phase === 'off') return { ...current, remainingBudgetMin: settings.dailyBudgetMin };
+  if (monitor.phase === 'off') {
+    const totalMin = getDayBudgetMin(settings, addDays(getLocalDate(now), 1));
+    return { ...current, budget: { remainingMin: totalMin, totalMin } };
+  }
   return {
     label: t('monitor.status.stale'),
     tone: STATUS_STYLES.stale.tone,
     reading: null,
-    remainingBudgetMin: null,
+    quietEndTime: null,
+    budget: null,
   };
 }
 

@@ -1,8 +1,10 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { presentLiveView } from '~/features/monitor/presentation';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { spacing } from '~/theme/tokens';
+import { QuietLabel } from '../../components/QuietLabel';
 import { WatchText } from '../../components/WatchText';
 import { useWatchRuntime, useWatchState } from '../../state/watchContext';
 
@@ -12,9 +14,11 @@ export function AmbientScreen() {
   const { t, formatTime } = localizer;
   const { clock, display } = useWatchRuntime().services;
   const [redrawTime, setRedrawTime] = useState(clock.getNow);
-  const status = useWatchState(
-    (state) =>
-      presentLiveView({ ...state, now: clock.getNow(), surface: 'screen' }, localizer).status,
+  const { status, quietEndTime } = useWatchState(
+    useShallow((state) => {
+      const view = presentLiveView({ ...state, now: clock.getNow(), surface: 'screen' }, localizer);
+      return { status: view.status, quietEndTime: view.quietEndTime };
+    }),
   );
 
   useEffect(
@@ -25,11 +29,14 @@ export function AmbientScreen() {
   return (
     <View style={[StyleSheet.absoluteFill, styles.screen]}>
       <WatchText variant="label" weight="regular" role="heading" color="textMuted">
-        {t(`monitor.status.${status}`)}
+        {t(status === 'quiet' ? 'monitor.quiet.recording' : `monitor.status.${status}`)}
       </WatchText>
       <WatchText variant="clock" allowFontScaling={false}>
         {formatTime(redrawTime)}
       </WatchText>
+      {quietEndTime !== null && (
+        <QuietLabel text={t('monitor.quiet.until', { time: quietEndTime })} color="textMuted" />
+      )}
       <WatchText
         variant="label"
         weight="regular"

@@ -30,12 +30,13 @@ export function LiveReadout({ children }: { children: ReactNode }) {
     })),
   );
   const now = useNow(clock, source.monitor.phase === 'off' ? null : MS_PER_SEC);
-  const { label, icon, tone, reading, ring, detail } = presentReadout(source, now, localizer);
+  const readout = presentReadout(source, now, localizer);
+  const { label, icon, tone, reading, ring, detail, quietEndTime } = readout;
 
   return (
     <Ring size={RING_SIZE_DP * scale} strokeWidth={RING_STROKE_WIDTH_DP * scale} {...ring}>
       <View style={styles.readout}>
-        <StatusLabel label={label} icon={icon} tone={tone} />
+        <StatusLabel label={label} icon={icon} tone={tone} isQuiet={quietEndTime !== null} />
         <WatchText
           variant="numeral"
           color={reading ? 'text' : 'textMuted'}

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PillButton } from '../../components/PillButton';
 import { ScrollPage } from '../../components/ScrollPage';
-import { getLimitSetting } from '../../features/quickSettings/presentation';
+import { getLimitSettingName } from '../../features/quickSettings/presentation';
 import { useVisibleState } from '../../state/useVisibleState';
 import { useWatchRuntime } from '../../state/watchContext';
 import { MissingPermissions } from './MissingPermissions';
 import { PhoneLaunchResult } from './PhoneLaunchResult';
+import { QuietTimeControls } from './QuietTimeControls';
+import { ReducedLimitSwitch } from './ReducedLimitSwitch';
 import { SettingStepper } from './SettingStepper';
 
 type LaunchStatus = 'idle' | 'pending' | 'sent' | 'failed';
@@ -33,8 +35,10 @@ export function QuickSettingsScreen({ isSelected }: { isSelected: boolean }) {
 
   return (
     <ScrollPage isSelected={isSelected} contentStyle={styles.content}>
-      <SettingStepper setting={getLimitSetting(isAdaptive, restingBpm)} />
-      <SettingStepper setting={{ name: 'snoozeMin' }} />
+      <SettingStepper name={getLimitSettingName(isAdaptive, restingBpm)} />
+      <SettingStepper name="snoozeMin" />
+      <ReducedLimitSwitch />
+      <QuietTimeControls />
       <PillButton
         label={t('watch.quickSettings.openPhone')}
         variant="neutral"
@@ -53,7 +57,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: 2,
     paddingTop: '17%',
-    paddingBottom: '5.5%',
+    paddingBottom: '10%',
     paddingHorizontal: '7.5%',
   },
 });

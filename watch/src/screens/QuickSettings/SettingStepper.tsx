@@ -1,36 +1,41 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { StepperButton } from '~/components/primitives/StepperButton';
 import { NUMERIC_SETTINGS } from '~/domain/settings';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { MIN_TOUCH_TARGET_DP } from '~/theme/tokens';
 import { WatchText } from '../../components/WatchText';
-import { presentStepper, type QuickSetting } from '../../features/quickSettings/presentation';
+import {
+  presentStepper,
+  selectDayLimitSource,
+  type QuickSettingName,
+} from '../../features/quickSettings/presentation';
 import { useVisibleState } from '../../state/useVisibleState';
 import { useWatchRuntime } from '../../state/watchContext';
 
 /** Saves on release, so that the values passed during a hold neither alert nor sync. */
-export function SettingStepper({ setting }: { setting: QuickSetting }) {
+export function SettingStepper({ name }: { name: QuickSettingName }) {
   const localizer = useLocalizer();
   const { updateSettings } = useWatchRuntime();
-  const savedValue = useVisibleState((state) => state.settings[setting.name]);
+  const source = useVisibleState(useShallow(selectDayLimitSource));
   const [draftValue, setDraftValue] = useState<number | null>(null);
-  const value = draftValue ?? savedValue;
+  const value = draftValue ?? source.settings[name];
   const { title, shownValue, unit, detail, spokenLabel } = presentStepper(
-    setting,
-    value,
+    name,
+    { ...source, settings: { ...source.settings, [name]: value } },
     localizer,
   );
 
   function saveValue(finalValue: number): void {
-    updateSettings({ [setting.name]: finalValue });
+    updateSettings({ [name]: finalValue });
     setDraftValue(null);
   }
 
   const buttonProps = {
     name: title,
     value,
-    range: NUMERIC_SETTINGS[setting.name],
+    range: NUMERIC_SETTINGS[name],
     onChange: setDraftValue,
     onRelease: saveValue,
   };

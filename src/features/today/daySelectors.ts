@@ -1,0 +1,25 @@
+import { getDayBudgetMin, getDayLimit } from '~/domain/monitor/reducedLimit';
+import type { PhoneState } from '~/state/phoneCore';
+
+/** Selects today's limit according to the phone's settings, without the activity margin. */
+export function selectDayLimit({ settings, today }: PhoneState): number {
+  return getDayLimit(settings, today.date, today.summary?.restingBpm ?? null);
+}
+
+export function selectDayBudgetMin({ settings, today }: PhoneState): number {
+  return getDayBudgetMin(settings, today.date);
+}
+
+export function selectIsLimitReduced({ settings, today }: PhoneState): boolean {
+  return settings.reducedLimitDate === today.date;
+}
+
+/** Selects the values that the watch counts by: its last reported ones while a change is pending. */
+export function selectConfirmedDayValues(state: PhoneState): {
+  limitBpm: number;
+  budgetMin: number;
+} {
+  const { hasPendingSettings, today } = state;
+  if (hasPendingSettings && today.summary) return today.summary;
+  return { limitBpm: selectDayLimit(state), budgetMin: selectDayBudgetMin(state) };
+}
