@@ -16,7 +16,8 @@ export function createFakeHomeWidget() {
       const { snapshot } = store.getState();
       if (snapshot === null) return null;
       const { content, expiry } = snapshot;
-      return expiry !== null && ts > expiry.expiresAt ? expiry.staleContent : content;
+      if (expiry === null) return content;
+      return ts >= expiry.validFrom && ts <= expiry.expiresAt ? content : expiry.staleContent;
     },
   };
 }

@@ -2,7 +2,7 @@ import { getMaxReadingAgeMs } from '~/domain/monitor/staleness';
 import type { Reading } from '~/domain/records';
 import type { Settings } from '~/domain/settings';
 import type { MonitorState } from '~/domain/status';
-import { getLocalDate, type ZonedTime } from '~/domain/time';
+import { getLocalDate, MS_PER_MIN, type ZonedTime } from '~/domain/time';
 import type { Localizer } from '~/i18n/localizer';
 import type { WidgetBody, WidgetContent, WidgetSnapshot } from '~/services/widget/homeWidget';
 import {
@@ -111,5 +111,7 @@ export function presentWidget(
 
   const staleStatus = presentStatus('stale', localizer);
   const staleContent = presentContent(staleStatus, lastReadingBody, localizer);
-  return { content, expiry: { expiresAt, staleContent } };
+  // An earlier time means that the clock was set back. Whole minutes keep equal snapshots equal.
+  const validFrom = now.ts - (now.ts % MS_PER_MIN);
+  return { content, expiry: { validFrom, expiresAt, staleContent } };
 }

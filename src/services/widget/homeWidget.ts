@@ -15,8 +15,8 @@ export interface WidgetContent {
 /** Everything that the widget needs to stay correct while JavaScript is not running. */
 export interface WidgetSnapshot {
   content: WidgetContent;
-  /** After `expiresAt`, in epoch milliseconds, `staleContent` is shown. Null when nothing ages. */
-  expiry: { expiresAt: number; staleContent: WidgetContent } | null;
+  /** Outside this period of epoch milliseconds, `staleContent` is shown. Null when nothing ages. */
+  expiry: { validFrom: number; expiresAt: number; staleContent: WidgetContent } | null;
 }
 
 export interface HomeWidget {
