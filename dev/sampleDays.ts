@@ -6,10 +6,16 @@ import { playTrace } from './replay/playTrace';
 import { runMonitor } from './replay/runMonitor';
 import { createSyntheticDay } from './replay/syntheticTrace';
 import type { TraceRow } from './replay/trace';
+import type { Wrist } from './sensors-fake';
 import type { SimulatedWatch } from './simulatedWatch';
 
-/** A slower sensor than the default keeps the loading of many days short. */
-const SAMPLE_WRIST = { reportIntervalMs: 12 * MS_PER_SEC };
+/**
+ * A sensor that reports only every 8 to 14 s keeps the loading of many days short. The interval
+ * changes by the day, so that recovery times are not all multiples of one number.
+ */
+function getSampleWrist(ts: number): Partial<Wrist> {
+  return { reportIntervalMs: (8 + (Math.floor(ts / MS_PER_DAY) % 7)) * MS_PER_SEC };
+}
 
 function getLastMidnightTs({ timeline, services }: SimulatedWatch): number {
   return timeline.getTs() - getTimeOfDayMs(services.clock.getNow());
@@ -36,7 +42,12 @@ function* iteratePastDays(watch: SimulatedWatch, endTs: number): Generator<void>
     const [firstRow, ...otherRows] = createRestOfDay(watch);
     if (firstRow) {
       const { summary } = openDay(endpoint.log, getLocalDate(now), settings);
-      const options = { settings, summary, utcOffsetMin: now.utcOffsetMin, wrist: SAMPLE_WRIST };
+      const options = {
+        settings,
+        summary,
+        utcOffsetMin: now.utcOffsetMin,
+        wrist: getSampleWrist(now.ts),
+      };
       const result = runMonitor([firstRow, ...otherRows], options);
       result.recordsByInput.forEach(endpoint.saveRecords);
       endpoint.saveSummary(result.summary);
@@ -59,7 +70,7 @@ export function* iterateSampleDays(watch: SimulatedWatch, endTs: number): Genera
   watch.runtime.startMonitoring();
   yield* iteratePastDays(watch, endTs);
 
-  sensors.setWrist(SAMPLE_WRIST);
+  sensors.setWrist(getSampleWrist(endTs));
   playTrace(
     watch.timeline,
     sensors,
