@@ -25,8 +25,8 @@ export function getNextDeadline(state: EngineState, settings: Settings): number 
     getSignalDeadline(signal, sensor?.startMs ?? sampling.nextWindowMs, now.monotonicMs),
     signal.status === 'offWrist' ? null : getSamplingDeadline(sampling, isActive),
     sensor && sensor.silenceDeadlineMs,
-    // With the sensor off, the end of activity changes nothing before the next window.
-    sensor && activity.endMs,
+    // With the sensor off, the end of activity matters only when it lowers the limit.
+    sensor !== null || settings.activityAware ? activity.endMs : null,
     now.monotonicMs +
       Math.min(getMsUntilMidnight(now), getMsUntilQuietChange(settings, now) ?? Infinity),
   ]);

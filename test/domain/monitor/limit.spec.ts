@@ -48,6 +48,16 @@ describe('activity awareness', () => {
       expect(monitor.eventTimes).toEqual([expectedEvent]);
     },
   );
+
+  it('nudges without waiting for a window when activity ends and the margin is withdrawn', () => {
+    const settings = { activityAware: true, activityMarginBpm: 30, samplingMode: 'saver' };
+    const monitor = createTestMonitor(settings);
+    monitor.dispatchAction({ type: 'steps', stepCount: 12 });
+
+    monitor.simulateHeartRate({ bpm: 115, durationSec: 140 });
+
+    expect(monitor.eventTimes).toEqual(['nudge at 131']);
+  });
 });
 
 describe('a change of the limit', () => {
