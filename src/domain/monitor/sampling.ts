@@ -64,7 +64,7 @@ export function getSamplingDeadline(sampling: SamplingState, isActive: boolean):
   return getEarliestDeadline([
     sampling.nextWindowMs,
     sampling.window && getWindowEndMs(sampling.window, isActive),
-    sampling.continuous?.endMs ?? null,
+    sampling.continuous?.timeout?.endMs ?? null,
     sampling.pause?.extraWindowMs ?? null,
   ]);
 }

@@ -50,6 +50,16 @@ describe('triggered sampling', () => {
     expect(monitor.sensorPeriodsSec).toEqual([[0, 70]]);
   });
 
+  it('nudges on time after 40 s of "No reading" near the limit', () => {
+    const monitor = createTestMonitor(SETTINGS);
+    monitor.simulateHeartRate({ bpm: 98, durationSec: 10 });
+    monitor.simulateHeartRate({ bpm: 110, durationSec: 40, accuracy: 'low' });
+
+    monitor.simulateHeartRate({ bpm: 120, durationSec: 10 });
+
+    expect(monitor.eventTimes).toEqual(['nudge at 60']);
+  });
+
   it('is off by default, so a step opens no window', () => {
     const monitor = createTestMonitor();
     monitor.simulateHeartRate({ bpm: 60, durationSec: 60 });
