@@ -6,6 +6,7 @@ import * as crypto from 'expo-crypto';
 import * as fileSystem from 'expo-file-system';
 import * as haptics from 'expo-haptics';
 import * as localization from 'expo-localization';
+import * as print from 'expo-print';
 import * as sharing from 'expo-sharing';
 import * as taskManager from 'expo-task-manager';
 import * as webBrowser from 'expo-web-browser';
@@ -16,6 +17,7 @@ import { PhoneApp } from '~/PhoneApp';
 import { createAlertPreview } from '~/services/alerts/alertPreviewAdapter';
 import { registerBackgroundTask } from '~/services/background/backgroundTaskAdapter';
 import { createExportFilesAdapter } from '~/services/export/exportFilesAdapter';
+import { createPdfPrinter } from '~/services/export/pdfPrinterAdapter';
 import { createHealthStore } from '~/services/health/healthStoreAdapter';
 import { createLinkSource } from '~/services/links/linkSourceAdapter';
 import { createStoreBrowser } from '~/services/links/storeBrowserAdapter';
@@ -56,6 +58,7 @@ const runtime = createPhoneRuntime({
   storeBrowser: createStoreBrowser(webBrowser, logger),
   alertPreview: createAlertPreview(haptics, audio, { nudge: nudgeTone, alarm: alarmTone }),
   exportFiles: createExportFilesAdapter(fileSystem, sharing),
+  pdfPrinter: createPdfPrinter(print, fileSystem, localization),
   healthStore: createHealthStore(loadHealthStoreModule(), logger),
   tipBilling: createTipBilling(loadTipBillingModule(), logger),
   tokenHasher: createTokenHasher(crypto),

@@ -9,6 +9,7 @@ import { createFakeExportFiles } from './export-fake';
 import { createFakeHealthStore } from './health-fake';
 import { createFakeLinkSource } from './link-source-fake';
 import { createFakePlatform } from './platform-fake';
+import { createFakePdfPrinter } from './printer-fake';
 import { createFakeRemoteLauncher } from './remote-launcher-fake';
 import type { Timeline } from './timeline';
 import { createFakeHomeWidget } from './widget-fake';
@@ -45,6 +46,7 @@ export function createSimulatedPhone(timeline: Timeline, link: DeviceLink, timeZ
     storeBrowser: createFakeStoreBrowser(),
     alertPreview: createFakeAlertPreview(),
     exportFiles: createFakeExportFiles(),
+    pdfPrinter: createFakePdfPrinter(),
     healthStore: createFakeHealthStore(),
     tipBilling: createFakeTipBilling(),
     tokenHasher: createFakeTokenHasher(),

@@ -1,3 +1,4 @@
+import { annotationScenarios } from './annotationScenarios';
 import { appScenarios } from './appScenarios';
 import { firstRunScenarios } from './firstRunScenarios';
 import { logScenarios } from './logScenarios';
@@ -10,6 +11,7 @@ import { watchScenarios } from './watchScenarios';
 import { widgetScenarios } from './widgetScenarios';
 
 export const SCENARIOS = [
+  ...annotationScenarios,
   ...appScenarios,
   ...firstRunScenarios,
   ...logScenarios,

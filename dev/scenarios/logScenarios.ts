@@ -2,10 +2,10 @@ import { MS_PER_DAY, MS_PER_SEC } from '~/domain/time';
 import type { Simulation } from '../simulation';
 import type { Scenario } from './scenario';
 
-const OPEN_CALENDAR = 'Choose a date, showing Saturday 9 January';
+export const OPEN_CALENDAR = 'Choose a date, showing Saturday 9 January';
 
 /** Plays an episode that reaches the alarm, one during its snooze, and three brief crossings. */
-function playEpisodes({ watch }: Simulation): void {
+export function playEpisodes({ watch }: Simulation): void {
   watch.simulateHeartRate({ bpm: 95, durationSec: 150 });
   watch.simulateHeartRate({ bpm: 115, durationSec: 60 });
   watch.simulateHeartRate({ bpm: 133, durationSec: 60 });

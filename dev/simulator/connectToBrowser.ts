@@ -24,6 +24,12 @@ function downloadFile({ fileName, mimeType, bytes }: SharedFile): void {
   URL.revokeObjectURL(anchor.href);
 }
 
+/** The fake printer's output is HTML, which the browser can show and print. */
+function relabelPdfAsHtml(file: SharedFile): SharedFile {
+  if (file.mimeType !== 'application/pdf') return file;
+  return { ...file, fileName: file.fileName.replace(/pdf$/, 'html'), mimeType: 'text/html' };
+}
+
 /** Plays the devices' tones, downloads what the phone shares, and acts on what it opens on the watch. */
 export function connectToBrowser({ link, watch, phone }: Simulation): Unsubscribe {
   const { alertOutput, display } = watch.services;
@@ -43,7 +49,7 @@ export function connectToBrowser({ link, watch, phone }: Simulation): Unsubscrib
     phone.services.alertPreview.onPlay(({ kind, channels }) =>
       playTone(channels.hasSound ? kind : null),
     ),
-    phone.services.exportFiles.onShare(downloadFile),
+    phone.services.exportFiles.onShare((file) => downloadFile(relabelPdfAsHtml(file))),
     phone.services.remoteLauncher.onLaunch((screen) =>
       screen === 'storeListing' ? link.setStatus('connected') : display.setScreenState('on'),
     ),

@@ -2,7 +2,9 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
+import { AlertOptionsScreen } from '~/screens/AlertOptions/AlertOptionsScreen';
 import { CalendarScreen } from '~/screens/Calendar/CalendarScreen';
+import { DayNoteScreen } from '~/screens/DayNote/DayNoteScreen';
 import { DeleteLogScreen } from '~/screens/DeleteLog/DeleteLogScreen';
 import { ExportLogScreen } from '~/screens/ExportLog/ExportLogScreen';
 import { InitialLimitScreen } from '~/screens/FirstRun/InitialLimitScreen';
@@ -10,6 +12,8 @@ import { PermissionsScreen } from '~/screens/FirstRun/PermissionsScreen';
 import { WatchCheckScreen } from '~/screens/FirstRun/WatchCheckScreen';
 import { WelcomeScreen } from '~/screens/FirstRun/WelcomeScreen';
 import { PrivacyScreen } from '~/screens/Privacy/PrivacyScreen';
+import { QuietTimeScreen } from '~/screens/QuietTime/QuietTimeScreen';
+import { SummaryScreen } from '~/screens/Summary/SummaryScreen';
 import { usePhoneState } from '~/state/phoneContext';
 import type { RootParams } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -28,10 +32,14 @@ export function RootNavigator() {
       {isFirstRunComplete ? (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="AlertOptions" component={AlertOptionsScreen} />
           <Stack.Group screenOptions={SHEET_OPTIONS}>
             <Stack.Screen name="Calendar" component={CalendarScreen} />
             <Stack.Screen name="ExportLog" component={ExportLogScreen} />
             <Stack.Screen name="DeleteLog" component={DeleteLogScreen} />
+            <Stack.Screen name="DayNote" component={DayNoteScreen} />
+            <Stack.Screen name="Summary" component={SummaryScreen} />
+            <Stack.Screen name="QuietTime" component={QuietTimeScreen} />
           </Stack.Group>
         </>
       ) : (

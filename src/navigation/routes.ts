@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { LocalDate } from '~/domain/time';
+import type { PeriodDayCount } from '~/features/trends/period';
 
 export type TabParams = {
   Today: undefined;
@@ -20,6 +21,10 @@ export type RootParams = Record<FirstRunStep, undefined> & {
   Calendar: { date: LocalDate };
   ExportLog: { date: LocalDate };
   DeleteLog: { date: LocalDate };
+  DayNote: { date: LocalDate };
+  Summary: { dayCount: PeriodDayCount };
+  QuietTime: undefined;
+  AlertOptions: undefined;
   Privacy: undefined;
 };
 

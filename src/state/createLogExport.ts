@@ -1,6 +1,10 @@
 import { createStore } from 'zustand/vanilla';
+import { isDateInScope } from '~/domain/logScope';
 import type { LogScope } from '~/domain/records';
-import { EXPORT_FORMATS, type ExportFormat } from '~/services/export/exportFormats';
+import type { LocalDate } from '~/domain/time';
+import { EXPORT_FORMATS, type ByteSink, type ExportFormat } from '~/services/export/exportFormats';
+import type { Paper } from '~/services/export/pdfPrinter';
+import type { AnnotationReader } from '~/services/storage/annotationStore';
 import type { PhoneCore } from './phoneCore';
 import type { PhoneServices } from './phoneServices';
 
@@ -18,19 +22,21 @@ type LogExportState =
   | { status: 'failed'; step: 'write' | 'share' };
 
 interface ExportJob {
-  scope: LogScope;
-  format: ExportFormat;
   fileName: string;
+  mimeType: string;
+  /** Must stop writing once `isCancelled` returns true. */
+  writeContent: (writeBytes: ByteSink, isCancelled: () => boolean) => Promise<void>;
 }
 
 function yieldToUi(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
-/** Streams the log into a cached file and shares it. One export runs at a time. */
+/** Writes the log or its summary to a cached file and shares it. One export runs at a time. */
 export function createLogExport(
   core: PhoneCore,
-  { exportFiles, logger }: Pick<PhoneServices, 'exportFiles' | 'logger'>,
+  annotations: AnnotationReader,
+  { exportFiles, pdfPrinter, logger }: Pick<PhoneServices, 'exportFiles' | 'pdfPrinter' | 'logger'>,
 ) {
   const store = createStore<LogExportState>(() => ({ status: 'idle' }));
   const setState = (state: LogExportState) => store.setState(state, true);
@@ -57,23 +63,16 @@ export function createLogExport(
     if (state.status === 'writing' && percent > state.percent) setState({ ...state, percent });
   }
 
-  /** Stops after the current chunk when `job` is no longer the active job. */
   async function writeFile(job: ExportJob): Promise<ExportedFile> {
-    const { scope, format, fileName } = job;
-    const { mimeType, writeLog } = EXPORT_FORMATS[format];
-    const dates = scope.type === 'day' ? [scope.date] : core.log.listDates();
+    const { fileName, mimeType, writeContent } = job;
     const writer = exportFiles.createFile(fileName);
     let byteCount = 0;
-    const steps = writeLog({ log: core.log, dates }, (bytes) => {
+    const writeBytes: ByteSink = (bytes) => {
       writer.writeBytes(bytes);
       byteCount += bytes.length;
-    });
+    };
     try {
-      for (const fraction of steps) {
-        reportProgress(fraction);
-        await yieldToUi();
-        if (job !== activeJob) break;
-      }
+      await writeContent(writeBytes, () => job !== activeJob);
     } finally {
       writer.close();
     }
@@ -92,10 +91,8 @@ export function createLogExport(
   }
 
   /** Never rejects: `store` reports the outcome. */
-  async function startExport(scope: LogScope, format: ExportFormat): Promise<void> {
+  async function runJob(job: ExportJob): Promise<void> {
     if (activeJob) return;
-    const suffix = scope.type === 'day' ? scope.date : `all-${core.store.getState().today.date}`;
-    const job = { scope, format, fileName: `lento-${suffix}.${format}` };
     activeJob = job;
     setState({ status: 'writing', percent: 0 });
     try {
@@ -108,6 +105,44 @@ export function createLogExport(
       activeJob = null;
       failExport('write', job.fileName, error);
     }
+  }
+
+  function startExport(scope: LogScope, format: ExportFormat): Promise<void> {
+    const { mimeType, writeLog } = EXPORT_FORMATS[format];
+    const suffix = scope.type === 'day' ? scope.date : `all-${core.store.getState().today.date}`;
+    const isInScope = (date: LocalDate) => isDateInScope(date, scope);
+    const source = {
+      log: core.log,
+      dates: core.log.listDates().filter(isInScope),
+      annotations,
+      annotatedDates: annotations.listDates().filter(isInScope),
+    };
+    return runJob({
+      fileName: `lento-${suffix}.${format}`,
+      mimeType,
+      async writeContent(writeBytes, isCancelled) {
+        for (const fraction of writeLog(source, writeBytes)) {
+          reportProgress(fraction);
+          await yieldToUi();
+          if (isCancelled()) break;
+        }
+      },
+    });
+  }
+
+  function startSummaryExport(
+    dayCount: number,
+    renderHtml: (paper: Paper) => string,
+  ): Promise<void> {
+    return runJob({
+      fileName: `lento-summary-${dayCount}-days-${core.store.getState().today.date}.pdf`,
+      mimeType: 'application/pdf',
+      async writeContent(writeBytes, isCancelled) {
+        const paper = pdfPrinter.getPaper();
+        const bytes = await pdfPrinter.printHtml(renderHtml(paper), paper);
+        if (!isCancelled()) writeBytes(bytes);
+      },
+    });
   }
 
   async function repeatShare(): Promise<void> {
@@ -123,11 +158,16 @@ export function createLogExport(
     setState({ status: 'idle' });
   }
 
-  runCleanup(exportFiles.deleteAllFiles);
+  function deleteCachedFiles(): void {
+    runCleanup(exportFiles.deleteAllFiles);
+    runCleanup(pdfPrinter.deleteTemporaryFiles);
+  }
+
+  deleteCachedFiles();
   core.onLogDelete(() => {
     cancelExport();
-    runCleanup(exportFiles.deleteAllFiles);
+    deleteCachedFiles();
   });
 
-  return { store, startExport, repeatShare, cancelExport };
+  return { store, startExport, startSummaryExport, repeatShare, cancelExport };
 }

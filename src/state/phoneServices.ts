@@ -1,5 +1,6 @@
 import type { AlertPreview } from '~/services/alerts/alertPreview';
 import type { ExportFiles } from '~/services/export/exportFiles';
+import type { PdfPrinter } from '~/services/export/pdfPrinter';
 import type { HealthStore } from '~/services/health/healthStore';
 import type { StoreBrowser } from '~/services/links/storeBrowser';
 import type { PlatformServices } from '~/services/platform/platformServices';
@@ -13,6 +14,7 @@ export interface PhoneServices extends PlatformServices {
   storeBrowser: StoreBrowser;
   alertPreview: AlertPreview;
   exportFiles: ExportFiles;
+  pdfPrinter: PdfPrinter;
   healthStore: HealthStore;
   tipBilling: TipBilling;
   tokenHasher: TokenHasher;

@@ -1,9 +1,11 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { LocalDate } from '~/domain/time';
 import type { DayStatus } from '~/features/calendar/presentation';
+import { CRASH_MARK } from '~/features/trends/crashDays';
 import { useColors } from '~/hooks/useColors';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { radii, spacing } from '~/theme/tokens';
+import { LegendSymbol } from '../charts/LegendSymbol';
 import { AppText } from '../primitives/AppText';
 import { Touchable } from '../primitives/Touchable';
 import { DayStatusMark } from './DayStatusMark';
@@ -15,6 +17,7 @@ const MAX_FONT_SCALE = 1.4;
 interface DayButtonProps {
   date: LocalDate;
   status: DayStatus;
+  hasPem: boolean;
   isSelected: boolean;
   isToday: boolean;
   hasWeekday?: boolean;
@@ -24,11 +27,11 @@ interface DayButtonProps {
 
 /** One of the seven days in a row of the week strip or the calendar. */
 export function DayButton(props: DayButtonProps) {
-  const { date, status, isSelected, isToday, hasWeekday, disabled, onSelect } = props;
+  const { date, status, hasPem, isSelected, isToday, hasWeekday, disabled, onSelect } = props;
   const { t, formatDate } = useLocalizer();
   const colors = useColors();
   const selectedColor = isSelected ? 'onAccent' : undefined;
-  const label = t('log.calendar.day', {
+  const label = t(hasPem ? 'log.calendar.crashDay' : 'log.calendar.day', {
     date: isToday ? t('common.today') : formatDate(date, 'full'),
     status: t(`log.calendar.status.${status}`),
   });
@@ -51,7 +54,12 @@ export function DayButton(props: DayButtonProps) {
       <AppText weight="semibold" color={selectedColor} maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {new Date(date).getUTCDate()}
       </AppText>
-      <DayStatusMark status={status} color={disabled ? 'surface' : selectedColor} />
+      <View style={styles.marks}>
+        <DayStatusMark status={status} color={disabled ? 'surface' : selectedColor} />
+        {hasPem && (
+          <LegendSymbol symbol={CRASH_MARK.symbol} color={selectedColor ?? CRASH_MARK.color} />
+        )}
+      </View>
     </Touchable>
   );
 }
@@ -59,5 +67,6 @@ export function DayButton(props: DayButtonProps) {
 const styles = StyleSheet.create({
   // Seven full-size targets need 336 dp, so a narrower row divides its width instead.
   button: { flex: 1, minWidth: 0, alignItems: 'center', gap: 2, borderRadius: radii.list },
+  marks: { flexDirection: 'row', gap: 2 },
   withWeekday: { paddingVertical: spacing.xs },
 });

@@ -1,18 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { ChartView, LegendEntry } from '~/features/charts/model';
+import { listLegendEntries } from '~/features/charts/legend';
+import type { ChartView } from '~/features/charts/model';
+import { useLocalizer } from '~/hooks/useLocalizer';
 import { spacing } from '~/theme/tokens';
 import { AppText } from '../primitives/AppText';
 import { LegendSymbol } from './LegendSymbol';
 
 export function ChartLegend({ view }: { view: ChartView }) {
-  const { t } = useTranslation();
-  const gapEntry: LegendEntry = {
-    label: t('chart.notMonitored'),
-    symbol: 'square',
-    color: 'border',
-  };
-  const entries = view.gaps.length > 0 ? [...view.legend, gapEntry] : view.legend;
+  const entries = listLegendEntries(view, useLocalizer());
   if (entries.length === 0) return null;
 
   return (

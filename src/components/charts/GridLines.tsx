@@ -1,6 +1,7 @@
 import { Path } from 'react-native-svg';
 import type { ValueAxisView } from '~/features/charts/model';
 import { useColors } from '~/hooks/useColors';
+import { createGridPath } from './markPaths';
 import type { PlotScales } from './plotScales';
 
 interface GridLinesProps {
@@ -10,8 +11,5 @@ interface GridLinesProps {
 
 export function GridLines({ ticks, scales }: GridLinesProps) {
   const colors = useColors();
-  const paths = ticks
-    .filter((tick) => !tick.isThreshold)
-    .map((tick) => `M0,${scales.y(tick.value)}H${scales.width}`);
-  return <Path d={paths.join('')} stroke={colors.border} fill="none" />;
+  return <Path d={createGridPath(ticks, scales)} stroke={colors.border} fill="none" />;
 }

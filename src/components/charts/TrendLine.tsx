@@ -1,8 +1,8 @@
-import { curveMonotoneX, line } from 'd3-shape';
 import { Circle, Path } from 'react-native-svg';
 import { getSlotCenter } from '~/features/charts/slots';
 import { useColors } from '~/hooks/useColors';
 import type { ColorRole } from '~/theme/colors';
+import { createTrendPath } from './markPaths';
 import type { PlotScales } from './plotScales';
 
 const STROKE_WIDTH_DP = 2.5;
@@ -18,22 +18,14 @@ interface TrendLineProps {
 /** A smooth line with a dot on its latest value. */
 export function TrendLine({ values, color, scales }: TrendLineProps) {
   const colors = useColors();
-  const points = values.map((value, index) => ({
-    x: scales.x(getSlotCenter(index)),
-    y: scales.y(value ?? 0),
-    isDefined: value !== null,
-  }));
-  const lastPoint = points.filter((point) => point.isDefined).at(-1);
-  const createPath = line<(typeof points)[number]>()
-    .x((point) => point.x)
-    .y((point) => point.y)
-    .defined((point) => point.isDefined)
-    .curve(curveMonotoneX);
+  const lastPoint = values
+    .flatMap((y, index) => (y === null ? [] : { x: getSlotCenter(index), y }))
+    .at(-1);
 
   return (
     <>
       <Path
-        d={createPath(points) ?? ''}
+        d={createTrendPath(values, scales)}
         stroke={colors[color]}
         strokeWidth={STROKE_WIDTH_DP}
         strokeLinecap="round"
@@ -41,8 +33,8 @@ export function TrendLine({ values, color, scales }: TrendLineProps) {
       />
       {lastPoint && (
         <Circle
-          cx={lastPoint.x}
-          cy={lastPoint.y}
+          cx={scales.x(lastPoint.x)}
+          cy={scales.y(lastPoint.y)}
           r={END_RADIUS_DP}
           fill={colors[color]}
           stroke={colors.surface}

@@ -9,16 +9,21 @@ export function getSlotIndex(x: number, slotCount: number): number {
   return clampToRange(Math.floor(x), { min: 0, max: slotCount - 1 });
 }
 
+/** Returns the `x` range of each run of slots that satisfy `isMatch`. */
+export function findRuns<Slot>(slots: readonly Slot[], isMatch: (slot: Slot) => boolean): Range[] {
+  const runs: Range[] = [];
+  slots.forEach((slot, index) => {
+    if (!isMatch(slot)) return;
+    const lastRun = runs.at(-1);
+    if (lastRun?.max === index) lastRun.max = index + 1;
+    else runs.push({ min: index, max: index + 1 });
+  });
+  return runs;
+}
+
 /** Returns the `x` range of each run of null slots. */
 export function findGaps(slots: readonly (object | null)[]): Range[] {
-  const gaps: Range[] = [];
-  slots.forEach((slot, index) => {
-    if (slot !== null) return;
-    const lastGap = gaps.at(-1);
-    if (lastGap?.max === index) lastGap.max = index + 1;
-    else gaps.push({ min: index, max: index + 1 });
-  });
-  return gaps;
+  return findRuns(slots, (slot) => slot === null);
 }
 
 /**

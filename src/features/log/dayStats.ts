@@ -7,7 +7,10 @@ export function isDayEmpty({ summary, events, buckets }: DayLog): boolean {
 }
 
 /** Uses seconds under a minute, so that a short time never reads as `0 min`. */
-function formatTotal(durationMin: number, { formatMinutes, formatSeconds }: Localizer): string {
+export function formatTotal(
+  durationMin: number,
+  { formatMinutes, formatSeconds }: Localizer,
+): string {
   const isUnderOneMinute = durationMin > 0 && durationMin < 1;
   return isUnderOneMinute ? formatSeconds(durationMin * SEC_PER_MIN) : formatMinutes(durationMin);
 }

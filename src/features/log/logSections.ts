@@ -26,7 +26,7 @@ interface LogSection {
   entries: LogEntry[];
 }
 
-function getStartTime({ startAbove, utcOffsetMin }: Episode): ZonedTime {
+export function getStartTime({ startAbove, utcOffsetMin }: RecoveryEpisode): ZonedTime {
   return { ts: startAbove, utcOffsetMin };
 }
 

@@ -5,7 +5,8 @@ import type { Localizer } from '~/i18n/localizer';
 import type { Bar, ChartView, LegendEntry, Readout, ValueAxisView } from '../charts/model';
 import { fillThresholds, findGaps, getSlotCenter, getSlotIndex } from '../charts/slots';
 import { createValueTicks } from '../charts/valueTicks';
-import type { Period } from './period';
+import { CRASH_MARK, formatCrashDays, listCrashDayIndexes } from './crashDays';
+import { listSummaries, type Period } from './period';
 
 const MIN_AXIS_END_MIN = 4;
 const AXIS_PADDING_FACTOR = 1.1;
@@ -17,6 +18,7 @@ interface TimeAboveView extends ChartView {
   barsOverBudget: Bar[];
   /** The budget of each day. */
   budgetsMin: number[];
+  crashDayIndexes: number[];
 }
 
 function splitBarsByBudget({ days }: Period) {
@@ -35,23 +37,29 @@ function createValueAxis(valuesMin: number[], budgetMin: number, { t }: Localize
   return { range, ticks: createValueTicks(range, budgetMin), unit: t('trends.timeAbove.unit') };
 }
 
-function createLegend(hasDayOverBudget: boolean, { t }: Localizer): LegendEntry[] {
-  const budgetEntry: LegendEntry = {
-    label: t('trends.timeAbove.budgetLegend'),
-    symbol: 'dashedLine',
-    color: 'textMuted',
-  };
-  if (!hasDayOverBudget) return [budgetEntry];
-  return [
-    budgetEntry,
-    { label: t('trends.timeAbove.overBudgetLegend'), symbol: 'square', color: 'alert' },
+function createLegend(
+  hasDayOverBudget: boolean,
+  hasCrashDay: boolean,
+  { t }: Localizer,
+): LegendEntry[] {
+  const entries: LegendEntry[] = [
+    { label: t('trends.timeAbove.budgetLegend'), symbol: 'dashedLine', color: 'textMuted' },
   ];
+  if (hasDayOverBudget) {
+    entries.push({
+      label: t('trends.timeAbove.overBudgetLegend'),
+      symbol: 'square',
+      color: 'alert',
+    });
+  }
+  if (hasCrashDay) entries.push({ label: t('annotations.crashDay'), ...CRASH_MARK });
+  return entries;
 }
 
 /** Returns null for a period without a monitored day. */
 export function presentTimeAbove(period: Period, localizer: Localizer): TimeAboveView | null {
   const { t, formatMinutes } = localizer;
-  const summaries = period.days.flatMap((day) => day?.summary ?? []);
+  const summaries = listSummaries(period);
   const lastSummary = summaries.at(-1);
   if (lastSummary === undefined) return null;
 
@@ -59,6 +67,11 @@ export function presentTimeAbove(period: Period, localizer: Localizer): TimeAbov
   const recordedBudgetsMin = period.days.map((day) => day?.summary.budgetMin ?? null);
   const budgetsMin = fillThresholds(recordedBudgetsMin, lastSummary.budgetMin);
   const bars = splitBarsByBudget(period);
+  const crashDays = formatCrashDays(period, localizer);
+  const rangeSummary = t('trends.timeAbove.summary', {
+    shortest: formatMinutes(Math.min(...minutesAbove)),
+    longest: formatMinutes(Math.max(...minutesAbove)),
+  });
   return {
     keyFigure: t(summaries.length === 1 ? 'trends.timeAbove.single' : 'trends.timeAbove.typical', {
       duration: formatMinutes(median(minutesAbove) ?? 0),
@@ -69,34 +82,33 @@ export function presentTimeAbove(period: Period, localizer: Localizer): TimeAbov
     }),
     ...bars,
     budgetsMin,
+    crashDayIndexes: listCrashDayIndexes(period),
     slotCount: period.days.length,
     valueAxis: createValueAxis([...minutesAbove, ...budgetsMin], lastSummary.budgetMin, localizer),
     gaps: findGaps(period.days),
-    legend: createLegend(bars.barsOverBudget.length > 0, localizer),
-    spokenSummary: t('trends.timeAbove.summary', {
-      shortest: formatMinutes(Math.min(...minutesAbove)),
-      longest: formatMinutes(Math.max(...minutesAbove)),
-    }),
+    legend: createLegend(bars.barsOverBudget.length > 0, crashDays !== null, localizer),
+    spokenSummary: crashDays === null ? rangeSummary : `${rangeSummary} ${crashDays}`,
   };
 }
 
 /** Describes the day at `x`. */
 export function presentTimeAboveReadout(
-  { firstDate, days }: Period,
+  { firstDate, days, annotations }: Period,
   x: number,
   { t, formatDate, formatMinutes }: Localizer,
 ): Readout {
   const index = getSlotIndex(x, days.length);
   const date = formatDate(addDays(firstDate, index), 'full');
+  const dayDetails = annotations[index]?.hasPem ? [date, t('annotations.crashDay')] : [date];
   const summary = days[index]?.summary;
   if (summary === undefined) {
-    return { x: getSlotCenter(index), value: t('chart.notMonitored'), details: [date] };
+    return { x: getSlotCenter(index), value: t('chart.notMonitored'), details: dayDetails };
   }
   return {
     x: getSlotCenter(index),
     value: t('trends.timeAbove.above', { duration: formatMinutes(summary.minutesAbove) }),
     details: [
-      date,
+      ...dayDetails,
       t('trends.timeAbove.budget', { duration: formatMinutes(summary.budgetMin) }),
       t('trends.timeAbove.monitored', { duration: formatMinutes(summary.minutesMonitored) }),
     ],

@@ -5,7 +5,7 @@ export const exportLog = {
   formatLabel: 'File type',
   formats: {
     csv: { title: 'CSV', body: 'One table that opens in a spreadsheet' },
-    zip: { title: 'Zip', body: 'Daily tables, totals and recovery times' },
+    zip: { title: 'Zip', body: 'Daily tables, totals, episodes, tags and notes' },
   },
   largeCsvNote: 'A table this long may not fit in a spreadsheet. Zip splits it by day.',
   confirm: { day: 'Export this day', all: 'Export everything' },
@@ -13,7 +13,7 @@ export const exportLog = {
   writingBody: 'Keep Lento open until it is ready.',
   percent: '{{percent}}%',
   ready: 'Your file is ready',
-  fileDetail: '{{fileName}} · {{size}}',
+  fileDetail: '{{fileName}}\n{{size}}',
   kilobytes: '{{size}} kB',
   megabytes: '{{size}} MB',
   shareAgain: 'Share again',

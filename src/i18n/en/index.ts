@@ -1,3 +1,5 @@
+import { alertOptions } from './alertOptions';
+import { annotations } from './annotations';
 import { app } from './app';
 import { chart } from './chart';
 import { common } from './common';
@@ -10,6 +12,7 @@ import { monitor } from './monitor';
 import { notifications } from './notifications';
 import { permissions } from './permissions';
 import { settings } from './settings';
+import { summary } from './summary';
 import { surfaces } from './surfaces';
 import { tips } from './tips';
 import { today } from './today';
@@ -18,6 +21,8 @@ import { watch } from './watch';
 import { widget } from './widget';
 
 export const en = {
+  alertOptions,
+  annotations,
   app,
   chart,
   common,
@@ -30,6 +35,7 @@ export const en = {
   notifications,
   permissions,
   settings,
+  summary,
   surfaces,
   tips,
   today,

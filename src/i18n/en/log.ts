@@ -37,13 +37,14 @@ export const log = {
     chooseMonth: 'Choose a month, showing {{month}}',
     showToday: 'Show today',
     day: '{{date}}, {{status}}',
+    crashDay: '{{date}}, {{status}}, Crash day',
     status: { within: 'Within budget', over: 'Over budget', unmonitored: 'Not monitored' },
   },
   scope: { everything: 'Everything', nothingRecorded: 'Nothing recorded' },
   delete: {
     title: 'Delete log',
     scopeLabel: 'What to delete',
-    body: 'This removes readings and events from your phone and your watch. It can’t be undone.',
+    body: 'This removes readings and events from your phone and your watch, along with your tags, crash marks and notes. It can’t be undone.',
     notes: {
       budget: 'Today’s budget starts again.',
       adaptiveLimit: 'Your limit may go back to the fixed {{limitBpm}} bpm for a while.',

@@ -36,4 +36,22 @@ export const trends = {
     emptyTitle: 'No monitored days in this period',
     emptyBody: 'Turn on monitoring in Today to see how each day compares with your budget.',
   },
+  tags: {
+    title: 'Time above by tag',
+    untagged_one: 'Without a tag: {{duration}} in {{count}} episode',
+    untagged_other: 'Without a tag: {{duration}} in {{count}} episodes',
+    emptyTitle: 'No tags in this period',
+    emptyBody: 'If you tag an episode in Log, its time above your limit adds up here.',
+  },
+  restingRate: {
+    title: 'Resting rate',
+    keyFigure_one: '{{bpm}} bpm on one day',
+    keyFigure_other: '{{bpm}} bpm median',
+    explanation: 'From 3 days of calm readings',
+    tooFewReadings: 'Too few calm readings',
+    summary_one: 'Resting rate chart. One day, at {{latestBpm}} bpm.',
+    summary_other: 'Resting rate chart. From {{min}} to {{max}} bpm, most recently {{latestBpm}}.',
+    emptyTitle: 'No resting rate in this period',
+    emptyBody: 'It appears the day after your watch has about 9 hours of calm readings.',
+  },
 } as const;

@@ -6,6 +6,7 @@ import { getMonthRange, listGridWeeks } from '~/features/calendar/calendarDates'
 import { useDayStatuses } from '~/features/calendar/useDayStatuses';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { usePhoneRuntime, usePhoneState } from '~/state/phoneContext';
+import { useAnnotations } from '~/state/useAnnotations';
 import { MIN_TOUCH_TARGET_DP, spacing } from '~/theme/tokens';
 import { StatusLegend } from './StatusLegend';
 
@@ -20,6 +21,7 @@ export function DayGrid({ monthStart, selectedDate, onSelect }: DayGridProps) {
   const { localeSource } = usePhoneRuntime().services;
   const todayDate = usePhoneState((state) => state.today.date);
   const month = getMonthRange(monthStart);
+  const annotations = useAnnotations();
   const getStatus = useDayStatuses(month);
   const weeks = listGridWeeks(monthStart, localeSource.getFirstWeekday());
 
@@ -33,6 +35,7 @@ export function DayGrid({ monthStart, selectedDate, onSelect }: DayGridProps) {
         key={date}
         date={date}
         status={status}
+        hasPem={annotations.loadAnnotation(date).hasPem}
         isSelected={date === selectedDate}
         isToday={date === todayDate}
         // After a flight to the west, a date later than today can have records.

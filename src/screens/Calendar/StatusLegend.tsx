@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DayStatusMark } from '~/components/calendar/DayStatusMark';
+import { LegendSymbol } from '~/components/charts/LegendSymbol';
 import { AppText } from '~/components/primitives/AppText';
 import { DAY_STATUSES } from '~/features/calendar/presentation';
+import { CRASH_MARK } from '~/features/trends/crashDays';
 import { spacing } from '~/theme/tokens';
 
 /** Screen readers skip it, because each day speaks its own status. */
@@ -18,6 +20,12 @@ export function StatusLegend() {
           </AppText>
         </View>
       ))}
+      <View style={styles.item}>
+        <LegendSymbol {...CRASH_MARK} />
+        <AppText variant="caption" color="textMuted">
+          {t('annotations.crashDay')}
+        </AppText>
+      </View>
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '~/components/cards/Banner';
 import { Button } from '~/components/controls/Button';
@@ -9,7 +9,7 @@ import type { LocalDate } from '~/domain/time';
 import { listDeleteNotes } from '~/features/deleteLog/presentation';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { usePhoneRuntime, usePhoneState } from '~/state/phoneContext';
-import { useLogHistory } from '~/state/useLogHistory';
+import { useLogDates } from '~/state/useLogHistory';
 import { spacing } from '~/theme/tokens';
 import { NoteRow } from './NoteRow';
 
@@ -23,8 +23,7 @@ export function DeleteConfirmation({ date, onDeleted, onClose }: DeleteConfirmat
   const localizer = useLocalizer();
   const { t } = localizer;
   const { deleteLog } = usePhoneRuntime();
-  const history = useLogHistory();
-  const recordedDates = useMemo(() => history.listDates(), [history]);
+  const { allDates } = useLogDates();
   const todayDate = usePhoneState((state) => state.today.date);
   const settings = usePhoneState((state) => state.settings);
   const [scope, setScope] = useState<LogScope>({ type: 'day', date });
@@ -43,7 +42,7 @@ export function DeleteConfirmation({ date, onDeleted, onClose }: DeleteConfirmat
       <LogScopePicker
         label={t('log.delete.scopeLabel')}
         date={date}
-        recordedDates={recordedDates}
+        recordedDates={allDates}
         scope={scope}
         onChange={setScope}
       />

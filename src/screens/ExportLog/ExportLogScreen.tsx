@@ -1,18 +1,20 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { Banner } from '~/components/cards/Banner';
 import { ActionMessage } from '~/components/controls/ActionMessage';
 import { Button } from '~/components/controls/Button';
 import { LogScopePicker } from '~/components/events/LogScopePicker';
 import { Sheet } from '~/components/layout/Sheet';
 import { AppText } from '~/components/primitives/AppText';
+import { isDateInScope } from '~/domain/logScope';
 import type { LogScope } from '~/domain/records';
+import type { LocalDate } from '~/domain/time';
 import { isLargeCsv } from '~/features/exportLog/presentation';
 import type { RootScreenProps } from '~/navigation/routes';
 import type { ExportFormat } from '~/services/export/exportFormats';
 import { usePhoneRuntime } from '~/state/phoneContext';
-import { useLogHistory } from '~/state/useLogHistory';
+import { useLogDates } from '~/state/useLogHistory';
+import { ExportFailureBanner } from './ExportFailureBanner';
 import { ExportProgress } from './ExportProgress';
 import { ExportResult } from './ExportResult';
 import { FormatPicker } from './FormatPicker';
@@ -22,13 +24,14 @@ export function ExportLogScreen({ route, navigation }: RootScreenProps<'ExportLo
   const { t } = useTranslation();
   const { store, startExport, repeatShare, cancelExport } = usePhoneRuntime().logExport;
   const state = useStore(store);
-  const history = useLogHistory();
-  const recordedDates = useMemo(() => history.listDates(), [history]);
-  const hasDayRecords = recordedDates.includes(date);
+  const { recordedDates, allDates } = useLogDates();
   const [scope, setScope] = useState<LogScope>(
-    hasDayRecords ? { type: 'day', date } : { type: 'all' },
+    allDates.includes(date) ? { type: 'day', date } : { type: 'all' },
   );
-  const [format, setFormat] = useState<ExportFormat>('csv');
+  const hasDateInScope = (dates: LocalDate[]) => dates.some((other) => isDateInScope(other, scope));
+  // Only the zip holds annotations.
+  const [format, setFormat] = useState<ExportFormat>(hasDateInScope(recordedDates) ? 'csv' : 'zip');
+  const exportableDates = format === 'zip' ? allDates : recordedDates;
   const closeSheet = () => navigation.goBack();
 
   // However the sheet closes, an export that is still being written ends with it.
@@ -55,7 +58,7 @@ export function ExportLogScreen({ route, navigation }: RootScreenProps<'ExportLo
           <LogScopePicker
             label={t('exportLog.scopeLabel')}
             date={date}
-            recordedDates={recordedDates}
+            recordedDates={exportableDates}
             scope={scope}
             onChange={setScope}
           />
@@ -63,17 +66,11 @@ export function ExportLogScreen({ route, navigation }: RootScreenProps<'ExportLo
           {isLargeCsv(scope, format, recordedDates.length) && (
             <ActionMessage text={t('exportLog.largeCsvNote')} isFailure={false} />
           )}
-          {state.status === 'failed' && (
-            <Banner
-              icon="alert-circle-outline"
-              title={t(`exportLog.failure.${state.step}.title`)}
-              body={t(`exportLog.failure.${state.step}.body`)}
-            />
-          )}
+          {state.status === 'failed' && <ExportFailureBanner step={state.step} />}
           <Button
             icon="share-outline"
             label={t(`exportLog.confirm.${scope.type}`)}
-            disabled={scope.type === 'day' && !hasDayRecords}
+            disabled={!hasDateInScope(exportableDates)}
             onPress={() => void startExport(scope, format)}
           />
         </>

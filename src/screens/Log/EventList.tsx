@@ -3,33 +3,40 @@ import { SectionList, StyleSheet, View } from 'react-native';
 import { contentStyles } from '~/components/layout/contentStyles';
 import { SectionHeader } from '~/components/lists/SectionHeader';
 import type { DayLog } from '~/domain/dayLog';
+import type { LocalDate } from '~/domain/time';
+import { addTagRows } from '~/features/annotations/tagRows';
 import { listLogRows } from '~/features/log/logRows';
 import { presentLogSections } from '~/features/log/logSections';
 import { useLocalizer } from '~/hooks/useLocalizer';
+import { usePhoneRuntime } from '~/state/phoneContext';
+import { useDayAnnotation } from '~/state/useAnnotations';
 import { spacing } from '~/theme/tokens';
 import { EventListCell } from './EventListCell';
 
 interface EventListProps extends Pick<DayLog, 'events' | 'episodes'> {
+  date: LocalDate;
   /** Scrolls with the list, above the first event. */
   children: ReactElement;
 }
 
-export function EventList({ events, episodes, children }: EventListProps) {
+export function EventList({ date, events, episodes, children }: EventListProps) {
   const localizer = useLocalizer();
+  const { toggleTag } = usePhoneRuntime().annotations;
+  const { tags } = useDayAnnotation(date);
   const [expandedKeys, setExpandedKeys] = useState<string[]>([]);
   const logSections = useMemo(
     () => presentLogSections({ events, episodes }, localizer),
     [events, episodes, localizer],
   );
-  const sections = logSections.map(({ id, title, entries }) => ({
+  const sections = logSections.map(({ id, title, episode, entries }) => ({
     key: id,
     title,
-    data: listLogRows(entries, expandedKeys),
+    data: addTagRows(listLogRows(entries, expandedKeys), episode, tags, expandedKeys),
   }));
 
-  const toggleFold = (foldKey: string) =>
+  const toggleExpanded = (rowKey: string) =>
     setExpandedKeys((keys) =>
-      keys.includes(foldKey) ? keys.filter((key) => key !== foldKey) : [...keys, foldKey],
+      keys.includes(rowKey) ? keys.filter((key) => key !== rowKey) : [...keys, rowKey],
     );
 
   return (
@@ -47,7 +54,8 @@ export function EventList({ events, episodes, children }: EventListProps) {
           row={item}
           isFirst={index === 0}
           isLast={index === section.data.length - 1}
-          onToggleFold={toggleFold}
+          onToggleExpanded={toggleExpanded}
+          onToggleTag={(episodeId, tag) => toggleTag(date, episodeId, tag)}
         />
       )}
     />

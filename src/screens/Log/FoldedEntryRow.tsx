@@ -1,24 +1,27 @@
 import { StyleSheet, View } from 'react-native';
+import type { EventRowProps } from '~/components/events/EventRow';
 import { AppText } from '~/components/primitives/AppText';
-import { getSpokenEventLabel, type EventRowView } from '~/features/log/eventPresentation';
+import { Icon } from '~/components/primitives/Icon';
+import { getSpokenEventLabel } from '~/features/log/eventPresentation';
 import { useColors } from '~/hooks/useColors';
-import { spacing } from '~/theme/tokens';
+import { MIN_TOUCH_TARGET_DP, spacing } from '~/theme/tokens';
 
 /** One crossing of an expanded `FoldRow`, indented to the text of that row. */
-export function FoldedEntryRow({ entry }: { entry: EventRowView }) {
+export function FoldedEntryRow({ event, actionIcon }: EventRowProps) {
   const colors = useColors();
   return (
     <View
-      accessible
-      aria-label={getSpokenEventLabel(entry)}
+      accessible={!actionIcon}
+      aria-label={actionIcon ? undefined : getSpokenEventLabel(event)}
       style={[styles.row, { borderColor: colors.border }]}
     >
       <AppText variant="secondary" style={styles.detail}>
-        {entry.detail}
+        {event.detail}
       </AppText>
       <AppText variant="secondary" color="textMuted">
-        {entry.time}
+        {event.time}
       </AppText>
+      {actionIcon && <Icon name={actionIcon} size={16} color="textMuted" />}
     </View>
   );
 }
@@ -27,7 +30,9 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     columnGap: spacing.xs,
+    minHeight: MIN_TOUCH_TARGET_DP,
     marginLeft: 48,
     paddingVertical: spacing.sm,
     borderTopWidth: 1,

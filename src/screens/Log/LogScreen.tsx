@@ -5,8 +5,10 @@ import type { LocalDate } from '~/domain/time';
 import { isDayEmpty } from '~/features/log/dayStats';
 import type { TabScreenProps } from '~/navigation/routes';
 import { usePhoneState } from '~/state/phoneContext';
+import { useAnnotations } from '~/state/useAnnotations';
 import { useLogHistory } from '~/state/useLogHistory';
 import { spacing } from '~/theme/tokens';
+import { DayAnnotationGroup } from './DayAnnotationGroup';
 import { DayCard } from './DayCard';
 import { EmptyDayCard } from './EmptyDayCard';
 import { EventList } from './EventList';
@@ -15,6 +17,7 @@ import { WeekStrip } from './WeekStrip';
 
 export function LogScreen({ route, navigation }: TabScreenProps<'Log'>) {
   const history = useLogHistory();
+  const annotations = useAnnotations();
   const todayDate = usePhoneState((state) => state.today.date);
   const date = route.params?.date ?? todayDate;
   const isToday = date === todayDate;
@@ -23,7 +26,8 @@ export function LogScreen({ route, navigation }: TabScreenProps<'Log'>) {
   const episodes = usePhoneState(({ today }) => (pastDay ?? today).episodes);
   const hasDayRecords = usePhoneState(({ today }) => !isDayEmpty(pastDay ?? today));
   const hasTodayRecords = usePhoneState(({ today }) => !isDayEmpty(today));
-  const isLogEmpty = !hasDayRecords && !hasTodayRecords && history.isEmpty();
+  const isLogEmpty =
+    !hasDayRecords && !hasTodayRecords && history.isEmpty() && annotations.isEmpty();
 
   // Today is selected as no date, so that the screen moves on at midnight.
   const selectDate = (nextDate: LocalDate) =>
@@ -32,7 +36,7 @@ export function LogScreen({ route, navigation }: TabScreenProps<'Log'>) {
 
   return (
     <Screen hasTabBar>
-      <EventList events={events} episodes={episodes}>
+      <EventList date={date} events={events} episodes={episodes}>
         <View style={styles.header}>
           <LogHeader
             date={date}
@@ -52,6 +56,11 @@ export function LogScreen({ route, navigation }: TabScreenProps<'Log'>) {
               onOpenToday={() => navigation.navigate('Today')}
             />
           )}
+          <DayAnnotationGroup
+            key={date}
+            date={date}
+            onEditNote={() => navigation.navigate('DayNote', { date })}
+          />
         </View>
       </EventList>
     </Screen>

@@ -5,6 +5,7 @@ import { listDatesBetween, type LocalDate } from '~/domain/time';
 import { getWeekRange } from '~/features/calendar/calendarDates';
 import { useDayStatuses } from '~/features/calendar/useDayStatuses';
 import { usePhoneState } from '~/state/phoneContext';
+import { useAnnotations } from '~/state/useAnnotations';
 import { spacing } from '~/theme/tokens';
 
 interface WeekStripProps {
@@ -16,6 +17,7 @@ export function WeekStrip({ selectedDate, onSelect }: WeekStripProps) {
   const { t } = useTranslation();
   const todayDate = usePhoneState((state) => state.today.date);
   const week = getWeekRange(selectedDate, todayDate);
+  const annotations = useAnnotations();
   const getStatus = useDayStatuses(week);
 
   return (
@@ -25,6 +27,7 @@ export function WeekStrip({ selectedDate, onSelect }: WeekStripProps) {
           key={date}
           date={date}
           status={getStatus(date)}
+          hasPem={annotations.loadAnnotation(date).hasPem}
           isSelected={date === selectedDate}
           isToday={date === todayDate}
           hasWeekday

@@ -1,18 +1,26 @@
+import { StyleSheet } from 'react-native';
+import { Path } from 'react-native-svg';
 import { Card } from '~/components/cards/Card';
 import { CardTitle } from '~/components/cards/CardTitle';
 import { EmptyState } from '~/components/cards/EmptyState';
 import { Bars } from '~/components/charts/Bars';
 import { Chart } from '~/components/charts/Chart';
 import { DateAxis } from '~/components/charts/DateAxis';
+import { createMarkerRowPath, MARKER_ROW_HEIGHT_DP } from '~/components/charts/markPaths';
 import { ThresholdLine } from '~/components/charts/ThresholdLine';
+import { AppText } from '~/components/primitives/AppText';
+import { CRASH_MARK, formatCrashDays } from '~/features/trends/crashDays';
 import type { Period } from '~/features/trends/period';
 import { presentTimeAbove, presentTimeAboveReadout } from '~/features/trends/timeAbove';
+import { useColors } from '~/hooks/useColors';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { TrendSummary } from './TrendSummary';
 
 export function TimeAboveCard({ period }: { period: Period }) {
   const localizer = useLocalizer();
   const { t } = localizer;
+  const colors = useColors();
+  const crashDays = formatCrashDays(period, localizer);
   const view = presentTimeAbove(period, localizer);
 
   return (
@@ -30,6 +38,7 @@ export function TimeAboveCard({ period }: { period: Period }) {
           <TrendSummary keyFigure={view.keyFigure} explanation={view.budgetSummary} />
           <Chart
             view={view}
+            footerHeight={crashDays === null ? 0 : MARKER_ROW_HEIGHT_DP}
             timeAxis={<DateAxis firstDate={period.firstDate} dayCount={period.days.length} />}
             getReadout={({ x }) => presentTimeAboveReadout(period, x, localizer)}
             renderMarks={(scales) => (
@@ -37,11 +46,24 @@ export function TimeAboveCard({ period }: { period: Period }) {
                 <ThresholdLine thresholds={view.budgetsMin} scales={scales} />
                 <Bars bars={view.barsWithinBudget} color="accent" scales={scales} />
                 <Bars bars={view.barsOverBudget} color="alert" scales={scales} />
+                <Path
+                  d={createMarkerRowPath(CRASH_MARK.symbol, view.crashDayIndexes, scales)}
+                  fill={colors[CRASH_MARK.color]}
+                />
               </>
             )}
           />
         </>
       )}
+      {view === null && crashDays !== null && (
+        <AppText variant="secondary" weight="semibold" style={styles.crashDays}>
+          {crashDays}
+        </AppText>
+      )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  crashDays: { textAlign: 'center' },
+});

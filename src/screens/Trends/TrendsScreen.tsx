@@ -1,14 +1,19 @@
 import { useState } from 'react';
-import { SegmentedControl } from '~/components/controls/SegmentedControl';
 import { ScreenHeader } from '~/components/layout/ScreenHeader';
 import { ScrollScreen } from '~/components/layout/ScrollScreen';
-import { PERIOD_DAY_COUNTS, type PeriodDayCount } from '~/features/trends/period';
+import { LinkRow } from '~/components/lists/LinkRow';
+import { ListGroup } from '~/components/lists/ListGroup';
+import type { PeriodDayCount } from '~/features/trends/period';
 import { usePeriod } from '~/features/trends/usePeriod';
 import { useLocalizer } from '~/hooks/useLocalizer';
+import type { TabScreenProps } from '~/navigation/routes';
+import { PeriodPicker } from './PeriodPicker';
 import { RecoveryCard } from './RecoveryCard';
+import { RestingRateCard } from './RestingRateCard';
+import { TagTotalsCard } from './TagTotalsCard';
 import { TimeAboveCard } from './TimeAboveCard';
 
-export function TrendsScreen() {
+export function TrendsScreen({ navigation }: TabScreenProps<'Trends'>) {
   const { t, formatDate } = useLocalizer();
   const [dayCount, setDayCount] = useState<PeriodDayCount>(30);
   const period = usePeriod(dayCount);
@@ -22,17 +27,19 @@ export function TrendsScreen() {
           end: formatDate(period.lastDate, 'long'),
         })}
       />
-      <SegmentedControl
-        label={t('trends.period.label')}
-        options={PERIOD_DAY_COUNTS.map((value) => ({
-          value,
-          label: t(`trends.period.days${value}`),
-        }))}
-        value={dayCount}
-        onChange={setDayCount}
-      />
+      <PeriodPicker dayCount={dayCount} onChange={setDayCount} />
       <RecoveryCard period={period} />
       <TimeAboveCard period={period} />
+      <TagTotalsCard period={period} />
+      <RestingRateCard period={period} />
+      <ListGroup>
+        <LinkRow
+          icon="document-text-outline"
+          title={t('summary.title')}
+          subtitle={t('summary.subtitle')}
+          onPress={() => navigation.navigate('Summary', { dayCount })}
+        />
+      </ListGroup>
     </ScrollScreen>
   );
 }

@@ -1,3 +1,4 @@
+import { EMPTY_ANNOTATION, type DayAnnotation } from '~/domain/annotations';
 import type { DayOverview } from '~/domain/dayLog';
 import { createSummary } from '~/domain/monitor/budget';
 import type { DailySummary } from '~/domain/records';
@@ -34,9 +35,13 @@ function createOverview(
 }
 
 /** Creates a period that ends on 2027-01-09. A null entry is a day without an overview. */
-export function createTestPeriod(days: (TestDay | null)[]): Period {
+export function createTestPeriod(
+  days: (TestDay | null)[],
+  annotationsByDate: Record<LocalDate, Partial<DayAnnotation>> = {},
+): Period {
   const overviews = days.flatMap((day, index) =>
     day === null ? [] : createOverview(addDays(LAST_DATE, index + 1 - days.length), day),
   );
-  return loadPeriod({ loadOverviews: () => overviews }, LAST_DATE, days.length);
+  const loadAnnotation = (date: LocalDate) => ({ ...EMPTY_ANNOTATION, ...annotationsByDate[date] });
+  return loadPeriod({ loadOverviews: () => overviews }, { loadAnnotation }, LAST_DATE, days.length);
 }

@@ -68,11 +68,19 @@ describe('the zip export', () => {
   it.each<[LogScope, string[]]>([
     [{ type: 'all' }, ['days/2027-01-08.csv', 'days/2027-01-09.csv']],
     [{ type: 'day', date: '2027-01-08' }, ['days/2027-01-08.csv']],
-  ])('holds a CSV for each day of %j, the summaries and the episodes', async (scope, dayPaths) => {
-    const entries = unzipSync(await exportLog(createTwoDayPair(), 'zip', scope));
+  ])(
+    'holds a CSV for each day of %j, the summaries, episodes and notes',
+    async (scope, dayPaths) => {
+      const entries = unzipSync(await exportLog(createTwoDayPair(), 'zip', scope));
 
-    expect(Object.keys(entries)).toEqual([...dayPaths, 'summaries.csv', 'episodes.csv']);
-  });
+      expect(Object.keys(entries)).toEqual([
+        ...dayPaths,
+        'summaries.csv',
+        'episodes.csv',
+        'notes.csv',
+      ]);
+    },
+  );
 
   it('holds the same table for a day as the CSV export', async () => {
     const pair = createTwoDayPair();
@@ -91,8 +99,8 @@ describe('the zip export', () => {
     ],
     [
       'episodes.csv',
-      'startAbove,backUnder,peakBpm,aboveSec,recoverySec,peakRecoverySec',
-      '2027-01-09T10:00:07+00:00,2027-01-09T10:01:37+00:00,120,30,60,20',
+      'startAbove,backUnder,peakBpm,aboveSec,recoverySec,peakRecoverySec,tag',
+      '2027-01-09T10:00:07+00:00,2027-01-09T10:01:37+00:00,120,30,60,20,',
     ],
   ])('writes %s', async (path, expectedHeader, expectedRow) => {
     const pair = createTestPair();

@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { SegmentedControl } from '~/components/controls/SegmentedControl';
+import { PERIOD_DAY_COUNTS, type PeriodDayCount } from '~/features/trends/period';
+
+interface PeriodPickerProps {
+  dayCount: PeriodDayCount;
+  onChange: (dayCount: PeriodDayCount) => void;
+}
+
+export function PeriodPicker({ dayCount, onChange }: PeriodPickerProps) {
+  const { t } = useTranslation();
+  return (
+    <SegmentedControl
+      label={t('trends.period.label')}
+      options={PERIOD_DAY_COUNTS.map((value) => ({
+        value,
+        label: t(`trends.period.days${value}`),
+      }))}
+      value={dayCount}
+      onChange={onChange}
+    />
+  );
+}
