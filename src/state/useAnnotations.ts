@@ -1,5 +1,7 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/shallow';
+import type { DayAnnotation } from '~/domain/annotations';
 import type { LocalDate } from '~/domain/time';
 import type { AnnotationReader } from '~/services/storage/annotationStore';
 import { usePhoneRuntime } from './phoneContext';
@@ -22,4 +24,11 @@ export function useDayAnnotation(date: LocalDate) {
     note: unsavedNote ?? annotation.note,
     isNoteSaved: unsavedNote === undefined,
   };
+}
+
+/** Returns the tags of `date`. They keep their identity while a note is typed. */
+export function useDayTags(date: LocalDate): DayAnnotation['tags'] {
+  const { reader, store } = usePhoneRuntime().annotations;
+  const selectTags = useShallow(() => reader.loadAnnotation(date).tags);
+  return useStore(store, selectTags);
 }

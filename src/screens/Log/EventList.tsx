@@ -1,7 +1,8 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { contentStyles } from '~/components/layout/contentStyles';
 import { SectionHeader } from '~/components/lists/SectionHeader';
+import type { EpisodeTag } from '~/domain/annotations';
 import type { DayLog } from '~/domain/dayLog';
 import type { LocalDate } from '~/domain/time';
 import { addTagRows } from '~/features/annotations/tagRows';
@@ -9,7 +10,7 @@ import { listLogRows } from '~/features/log/logRows';
 import { presentLogSections } from '~/features/log/logSections';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { usePhoneRuntime } from '~/state/phoneContext';
-import { useDayAnnotation } from '~/state/useAnnotations';
+import { useDayTags } from '~/state/useAnnotations';
 import { spacing } from '~/theme/tokens';
 import { EventListCell } from './EventListCell';
 
@@ -22,26 +23,38 @@ interface EventListProps extends Pick<DayLog, 'events' | 'episodes'> {
 export function EventList({ date, events, episodes, children }: EventListProps) {
   const localizer = useLocalizer();
   const { toggleTag } = usePhoneRuntime().annotations;
-  const { tags } = useDayAnnotation(date);
+  const tags = useDayTags(date);
   const [expandedKeys, setExpandedKeys] = useState<string[]>([]);
   const logSections = useMemo(
     () => presentLogSections({ events, episodes }, localizer),
     [events, episodes, localizer],
   );
-  const sections = logSections.map(({ id, title, episode, entries }) => ({
-    key: id,
-    title,
-    data: addTagRows(listLogRows(entries, expandedKeys), episode, tags, expandedKeys),
-  }));
+  const sections = useMemo(
+    () =>
+      logSections.map(({ id, title, episode, entries }) => ({
+        key: id,
+        title,
+        data: addTagRows(listLogRows(entries, expandedKeys), episode, tags, expandedKeys),
+      })),
+    [logSections, expandedKeys, tags],
+  );
 
-  const toggleExpanded = (rowKey: string) =>
-    setExpandedKeys((keys) =>
-      keys.includes(rowKey) ? keys.filter((key) => key !== rowKey) : [...keys, rowKey],
-    );
+  const toggleExpanded = useCallback(
+    (rowKey: string) =>
+      setExpandedKeys((keys) =>
+        keys.includes(rowKey) ? keys.filter((key) => key !== rowKey) : [...keys, rowKey],
+      ),
+    [],
+  );
+  const toggleDayTag = useCallback(
+    (episodeId: string, tag: EpisodeTag) => toggleTag(date, episodeId, tag),
+    [toggleTag, date],
+  );
 
   return (
     <SectionList
       sections={sections}
+      windowSize={5}
       contentContainerStyle={contentStyles.column}
       ListHeaderComponent={children}
       renderSectionHeader={({ section: { title } }) => (
@@ -55,7 +68,7 @@ export function EventList({ date, events, episodes, children }: EventListProps) 
           isFirst={index === 0}
           isLast={index === section.data.length - 1}
           onToggleExpanded={toggleExpanded}
-          onToggleTag={(episodeId, tag) => toggleTag(date, episodeId, tag)}
+          onToggleTag={toggleDayTag}
         />
       )}
     />

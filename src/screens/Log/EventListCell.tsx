@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EventRow } from '~/components/events/EventRow';
 import { Divider } from '~/components/lists/Divider';
@@ -26,7 +27,7 @@ function hasDivider(row: AnnotatedLogRow): boolean {
 }
 
 /** One row with its own part of the section's card, because a virtualized list has no wrapper. */
-export function EventListCell(props: EventListCellProps) {
+export const EventListCell = memo(function EventListCell(props: EventListCellProps) {
   const { row, isFirst, isLast, onToggleExpanded, onToggleTag } = props;
   const colors = useColors();
   return (
@@ -65,7 +66,7 @@ export function EventListCell(props: EventListCellProps) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   cell: { borderLeftWidth: 1, borderRightWidth: 1, paddingHorizontal: spacing.md },
