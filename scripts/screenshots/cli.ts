@@ -7,6 +7,7 @@ import { startDevServer } from '../devServer';
 import { captureScenario } from './captureScenario';
 import { VARIANTS } from './variants';
 
+const WORKER_COUNT = 2;
 const USAGE =
   'Usage: npm run screenshots -- DIRECTORY [--only NAME_PREFIX] [--variant NAME] [--url SERVER_URL]';
 
@@ -20,22 +21,30 @@ const { values: options, positionals } = parseArgs({
 });
 
 async function captureScenarios(serverUrl: string, outputDirectory: string): Promise<void> {
+  const scenarios = SCENARIOS.filter(({ name }) => name.startsWith(options.only));
+  if (scenarios.length === 0) throw new Error(`--only (${options.only}) matches no scenario`);
   await mkdir(outputDirectory, { recursive: true });
   const browser = await launchBrowser();
-  const context = await browser.newContext();
-  for (const scenario of SCENARIOS.filter(({ name }) => name.startsWith(options.only))) {
-    const variants = VARIANTS[scenario.surface].filter(
-      ({ name }) => name === (options.variant ?? name),
-    );
-    if (variants.length === 0) continue;
-    const errors = await captureScenario(context, scenario, {
-      serverUrl,
-      outputDirectory,
-      variants,
-    });
-    console.log([scenario.name, ...errors].join('\n  error: '));
-    if (errors.length > 0) process.exitCode = 1;
+  const queue = scenarios.values();
+
+  async function runWorker(): Promise<void> {
+    const context = await browser.newContext();
+    for (const scenario of queue) {
+      const variants = VARIANTS[scenario.surface].filter(
+        ({ name }) => name === (options.variant ?? name),
+      );
+      if (variants.length === 0) continue;
+      const errors = await captureScenario(context, scenario, {
+        serverUrl,
+        outputDirectory,
+        variants,
+      });
+      console.log([scenario.name, ...errors].join('\n  error: '));
+      if (errors.length > 0) process.exitCode = 1;
+    }
   }
+
+  await Promise.all(Array.from({ length: WORKER_COUNT }, runWorker));
   await browser.close();
 }
 
