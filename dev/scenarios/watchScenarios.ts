@@ -16,6 +16,20 @@ function failStorage({ watch }: Simulation): void {
   monitorHeartRate(watch, 82);
 }
 
+function denyOptionalPermissions({ watch }: Simulation): void {
+  watch.setPermissions({
+    notifications: 'denied',
+    backgroundHeartRate: 'denied',
+    exactAlarms: 'blocked',
+  });
+}
+
+const permissionScenarios: WatchScenario[] = [
+  { name: 'watch-ask-notifications', presses: ['I understand'] },
+  { name: 'watch-ask-background', presses: ['I understand', 'Allow'] },
+  { name: 'watch-ask-alarms', presses: ['I understand', 'Allow', 'Allow'] },
+].map((scenario) => ({ ...scenario, isFreshInstall: true, setUp: denyOptionalPermissions }));
+
 const liveScenarios: WatchScenario[] = [
   { name: 'watch-live-off' },
   { name: 'watch-live-acquiring', setUp: ({ watch }) => watch.runtime.startMonitoring() },
@@ -173,17 +187,13 @@ const quickSettingsScenarios: WatchScenario[] = [
   },
   {
     name: 'watch-settings-permissions',
-    setUp: ({ watch }) =>
-      watch.setPermissions({
-        notifications: 'denied',
-        backgroundHeartRate: 'denied',
-        exactAlarms: 'denied',
-      }),
+    setUp: denyOptionalPermissions,
     scrollToText: 'Notifications',
   },
 ];
 
 export const watchScenarios: Scenario[] = [
+  ...permissionScenarios,
   ...liveScenarios,
   ...pacingScenarios,
   ...dayLogScenarios.map((scenario) => ({ ...scenario, watchPageIndex: 1 })),

@@ -15,6 +15,8 @@ export const watch = {
     permissionDenied: 'Lento needs to read your heart rate',
     permissionBlocked: 'Allow heart rate in your watch’s settings',
     grantAccess: 'Grant access',
+    allow: 'Allow',
+    notNow: 'Not now',
     noSensorTitle: 'No sensor',
     noSensor: 'Lento needs a watch that can measure heart rate.',
   },

@@ -164,3 +164,69 @@ describe('before the first Start', () => {
     expect(screen.getByRole('heading', { name: 'No sensor' })).toBeOnTheScreen();
   });
 });
+
+describe('optional permissions', () => {
+  function createWatchWithoutPermissions() {
+    const watch = createTestWatch({}, { isRunning: false });
+    watch.setPermissions({
+      notifications: 'denied',
+      backgroundHeartRate: 'denied',
+      exactAlarms: 'blocked',
+    });
+    return watch;
+  }
+
+  async function renderFirstPrompt() {
+    const watch = createWatchWithoutPermissions();
+    watch.setPermissions({ heartRate: 'denied' });
+    await renderWatch(watch);
+    await fireEventAsync.press(screen.getByRole('button', { name: 'Grant access' }));
+    return watch;
+  }
+
+  it.each([
+    [0, 'Lets you snooze from the watch face.'],
+    [1, 'Resumes monitoring after a restart.'],
+    [2, 'Saves battery between checks.'],
+    [3, 'Start'],
+  ])('follows %i taps on Not now with "%s"', async (tapCount, expectedText) => {
+    await renderFirstPrompt();
+
+    for (let tapIndex = 0; tapIndex < tapCount; tapIndex += 1) {
+      fireEvent.press(screen.getByRole('button', { name: 'Not now' }));
+    }
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('requests the permission at a tap on Allow', async () => {
+    const watch = await renderFirstPrompt();
+
+    await fireEventAsync.press(screen.getByRole('button', { name: 'Allow' }));
+
+    expect(watch.getState().permissions.notifications).toBe('granted');
+  });
+
+  it('continues when the system dialog is declined', async () => {
+    const watch = await renderFirstPrompt();
+    watch.services.permissions.setRequestOutcome('denied');
+
+    await fireEventAsync.press(screen.getByRole('button', { name: 'Allow' }));
+
+    expect(screen.getByRole('heading', { name: 'Background access' })).toBeOnTheScreen();
+  });
+
+  it('shows the dial when monitoring starts during a prompt', async () => {
+    const watch = await renderFirstPrompt();
+
+    act(() => watch.runtime.startMonitoring());
+
+    expect(screen.getByRole('heading', { name: 'Measuring' })).toBeOnTheScreen();
+  });
+
+  it('does not ask at a launch after setup', async () => {
+    await renderWatch(createWatchWithoutPermissions());
+
+    expect(screen.getByRole('button', { name: 'Start' })).toBeEnabled();
+  });
+});

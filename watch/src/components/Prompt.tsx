@@ -10,7 +10,7 @@ import { WatchText } from './WatchText';
 const ICON_SIZE_DP = 22;
 
 interface PromptProps {
-  icon: IconName;
+  icon?: IconName;
   iconColor?: ColorRole;
   title?: string;
   message: string;
@@ -24,8 +24,8 @@ export function Prompt({ icon, iconColor = 'accent', title, message, children }:
   const scale = useScreenScale();
   return (
     <View style={[styles.prompt, { minHeight }]}>
-      <Icon name={icon} size={ICON_SIZE_DP * scale} color={iconColor} />
-      <View style={styles.texts} aria-live="polite">
+      {icon && <Icon name={icon} size={ICON_SIZE_DP * scale} color={iconColor} />}
+      <View accessible aria-live="polite" style={styles.texts}>
         {title !== undefined && (
           <WatchText variant="label" role="heading">
             {title}

@@ -6,21 +6,6 @@ import type { WatchState } from '../../state/watchRuntime';
 /** A younger reading is shown without its age, so that a short pause of the sensor goes unseen. */
 const MIN_SHOWN_AGE_MS = 15 * MS_PER_SEC;
 
-/** What stands between the user and Start. */
-export type SetupStep = 'noSensor' | 'disclaimer' | 'permissionDenied' | 'permissionBlocked';
-
-type SetupSource = Pick<WatchState, 'monitor' | 'hasHeartRateSensor' | 'permissions' | 'settings'>;
-
-/** Returns the step that the Live page shows in place of the dial, or null for the dial. */
-export function getSetupStep(source: SetupSource): SetupStep | null {
-  const { monitor, hasHeartRateSensor, permissions, settings } = source;
-  if (!hasHeartRateSensor) return 'noSensor';
-  if (monitor.phase === 'off' && settings.disclaimerAcceptedAt === null) return 'disclaimer';
-  if (permissions.heartRate === 'denied') return 'permissionDenied';
-  if (permissions.heartRate === 'blocked') return 'permissionBlocked';
-  return null;
-}
-
 type ReadoutSource = Pick<WatchState, 'monitor' | 'latestReading' | 'settings' | 'isStartBlocked'>;
 
 interface Readout extends LiveView {

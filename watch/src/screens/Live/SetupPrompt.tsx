@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { PillButton } from '../../components/PillButton';
 import { Prompt } from '../../components/Prompt';
 import { ScrollPage } from '../../components/ScrollPage';
-import type { SetupStep } from '../../features/live/presentation';
+import type { SetupStep } from '../../features/live/setup';
 import { useWatchRuntime } from '../../state/watchContext';
 
 interface SetupPromptProps {
