@@ -1,17 +1,17 @@
-import { getMaxReadingAgeMs } from '~/domain/monitor/staleness';
 import type { Reading } from '~/domain/records';
 import type { Settings } from '~/domain/settings';
 import type { MonitorState } from '~/domain/status';
-import { getLocalDate, MS_PER_MIN, type ZonedTime } from '~/domain/time';
+import { getLocalDate, type ZonedTime } from '~/domain/time';
 import type { Localizer } from '~/i18n/localizer';
 import type { WidgetBody, WidgetContent, WidgetSnapshot } from '~/services/widget/homeWidget';
 import {
-  getReportedQuietUntil,
   presentLiveView,
   STATUS_STYLES,
+  type LiveSource,
   type LiveStatus,
   type LiveView,
 } from '../monitor/presentation';
+import { getSnapshotValidity } from '../monitor/snapshotValidity';
 
 type WidgetStatus = WidgetContent['status'];
 
@@ -75,43 +75,26 @@ function presentContent(status: WidgetStatus, body: WidgetBody, { t }: Localizer
   };
 }
 
-/** Returns when the first part of `view` stops being current, or null if no part ages. */
-function getExpiryTs(view: LiveView, source: WidgetSource, now: ZonedTime): number | null {
-  const { monitor, settings, lastSyncAt } = source;
-  const maxAgeMs = getMaxReadingAgeMs(settings.samplingMode, 'snapshot');
-  const quietUntil = monitor && getReportedQuietUntil(monitor, now);
-  const expiryTimes: number[] = [];
-  if (quietUntil !== null) expiryTimes.push(quietUntil);
-  if (view.reading) expiryTimes.push(view.reading.ts + maxAgeMs);
-  if (view.status === 'snoozed' && monitor?.snoozeUntil) expiryTimes.push(monitor.snoozeUntil);
-  if (view.status === 'acquiring' && lastSyncAt) expiryTimes.push(lastSyncAt + maxAgeMs);
-  return expiryTimes.length > 0 ? Math.min(...expiryTimes) : null;
-}
-
 export function presentWidget(
   source: WidgetSource,
   now: ZonedTime,
   localizer: Localizer,
 ): WidgetSnapshot {
-  const { monitor, latestReading, settings } = source;
+  const { monitor, latestReading, settings, lastSyncAt } = source;
   const lastReadingBody = presentLastReading(latestReading, localizer);
   if (monitor === null) {
     const content = presentContent(presentStatus('off', localizer), lastReadingBody, localizer);
     return { content, expiry: null };
   }
 
-  const view = presentLiveView(
-    { monitor, latestReading, settings, now, surface: 'snapshot' },
-    localizer,
-  );
+  const liveSource: LiveSource = { monitor, latestReading, settings, now, surface: 'snapshot' };
+  const view = presentLiveView(liveSource, localizer);
   const body = view.reading ? presentCurrentReading(view.reading, localizer) : lastReadingBody;
   const content = presentContent(presentLiveStatus(view, localizer), body, localizer);
-  const expiresAt = getExpiryTs(view, source, now);
-  if (expiresAt === null) return { content, expiry: null };
+  const { validFromTs, expiryTs } = getSnapshotValidity(view, liveSource, lastSyncAt ?? now.ts);
+  if (expiryTs === null) return { content, expiry: null };
 
   const staleStatus = presentStatus('stale', localizer);
   const staleContent = presentContent(staleStatus, lastReadingBody, localizer);
-  // An earlier time means that the clock was set back. Whole minutes keep equal snapshots equal.
-  const validFrom = now.ts - (now.ts % MS_PER_MIN);
-  return { content, expiry: { validFrom, expiresAt, staleContent } };
+  return { content, expiry: { validFrom: validFromTs, expiresAt: expiryTs, staleContent } };
 }

@@ -1,30 +1,12 @@
-import type { Reading } from '~/domain/records';
 import { DEFAULT_SETTINGS } from '~/domain/settings';
 import type { MonitorState } from '~/domain/status';
 import { presentWidget, type WidgetSource } from '~/features/widget/presentation';
 import { createTestLocalizer } from '../../support/createTestLocalizer';
+import { createReading, WATCHING_MONITOR } from '../../support/monitorFixtures';
 
 const localizer = createTestLocalizer();
 const getTs = (time: string) => Date.parse(`2027-01-09T${time}:00Z`);
 
-const READING: Reading = {
-  ts: getTs('19:41'),
-  utcOffsetMin: 0,
-  bpm: 82,
-  accuracy: 'high',
-  continuous: false,
-  activityActive: false,
-  effectiveLimit: 100,
-};
-const WATCHING: MonitorState = {
-  phase: 'watching',
-  aboveSince: null,
-  nudgeCount: 0,
-  snoozeUntil: null,
-  quietUntil: null,
-  sensorStatus: 'valid',
-  effectiveLimit: 100,
-};
 const LAST_READING_BODY = {
   type: 'message',
   title: 'Last reading 82 bpm',
@@ -33,8 +15,8 @@ const LAST_READING_BODY = {
 
 function presentTestWidget(changes: Partial<WidgetSource> = {}, time = '19:42') {
   const source = {
-    monitor: WATCHING,
-    latestReading: READING,
+    monitor: WATCHING_MONITOR,
+    latestReading: createReading({ ts: getTs('19:41'), bpm: 82 }),
     settings: DEFAULT_SETTINGS,
     lastSyncAt: getTs('19:42'),
     ...changes,
@@ -63,7 +45,7 @@ describe('content', () => {
     ['Measuring', { sensorStatus: 'acquiring' }, '19:42'],
     ['Out of date', { phase: 'alarm' }, '19:52'],
   ] as const)('dates the last reading when the state is "%s"', (label, changes, time) => {
-    const { content } = presentTestWidget({ monitor: { ...WATCHING, ...changes } }, time);
+    const { content } = presentTestWidget({ monitor: { ...WATCHING_MONITOR, ...changes } }, time);
 
     expect(content).toMatchObject({ status: { label }, body: LAST_READING_BODY });
   });
@@ -71,7 +53,7 @@ describe('content', () => {
 
 describe('expiry', () => {
   it('replaces both the phase and the reading', () => {
-    const { expiry } = presentTestWidget({ monitor: { ...WATCHING, phase: 'alarm' } });
+    const { expiry } = presentTestWidget({ monitor: { ...WATCHING_MONITOR, phase: 'alarm' } });
 
     expect(expiry?.staleContent).toMatchObject({
       status: { label: 'Out of date', tone: 'neutral' },
@@ -79,24 +61,25 @@ describe('expiry', () => {
     });
   });
 
-  it.each([
-    ['10 min after the reading', {}, '19:51'],
-    ['the end of an earlier snooze', { phase: 'snoozed', snoozeUntil: getTs('19:45') }, '19:45'],
-    ['not postponed by a long snooze', { phase: 'snoozed', snoozeUntil: getTs('20:30') }, '19:51'],
-    ['10 min after the last sync while measuring', { sensorStatus: 'acquiring' }, '19:52'],
-  ] as const)('is %s', (_description, changes, expectedTime) => {
-    const { expiry } = presentTestWidget({ monitor: { ...WATCHING, ...changes } });
+  it('counts from the last sync while measuring', () => {
+    const monitor: MonitorState = { ...WATCHING_MONITOR, sensorStatus: 'acquiring' };
 
-    expect(expiry?.expiresAt).toBe(getTs(expectedTime));
+    const { expiry } = presentTestWidget({ monitor, lastSyncAt: getTs('19:35') });
+
+    expect(expiry?.expiresAt).toBe(getTs('19:45'));
+  });
+
+  it('allows for a clock correction of up to a minute before the reading', () => {
+    expect(presentTestWidget().expiry?.validFrom).toBe(getTs('19:40'));
   });
 
   it('is absent while monitoring is off', () => {
-    expect(presentTestWidget({ monitor: { ...WATCHING, phase: 'off' } }).expiry).toBeNull();
+    expect(presentTestWidget({ monitor: { ...WATCHING_MONITOR, phase: 'off' } }).expiry).toBeNull();
   });
 });
 
 describe('quiet time', () => {
-  const monitor = { ...WATCHING, quietUntil: getTs('19:45') };
+  const monitor = { ...WATCHING_MONITOR, quietUntil: getTs('19:45') };
   const offWristMonitor: MonitorState = { ...monitor, sensorStatus: 'offWrist' };
 
   it.each([

@@ -1,33 +1,17 @@
 import { createSummary } from '~/domain/monitor/budget';
-import type { Reading } from '~/domain/records';
 import { DEFAULT_SETTINGS } from '~/domain/settings';
 import type { MonitorState } from '~/domain/status';
 import { presentComplication, presentTile } from '~watch/features/surfaces/presentation';
 import type { SurfaceSource } from '~watch/features/surfaces/surfaceView';
 import { createTestLocalizer } from '../../../support/createTestLocalizer';
+import { createReading, WATCHING_MONITOR } from '../../../support/monitorFixtures';
 
 const localizer = createTestLocalizer();
 const getTs = (time: string) => Date.parse(`2027-01-09T${time}:00+01:00`);
 
-const READING: Reading = {
-  ts: getTs('19:41'),
-  utcOffsetMin: 60,
-  bpm: 82,
-  accuracy: 'high',
-  continuous: false,
-  activityActive: false,
-  effectiveLimit: 100,
-};
+const READING = createReading({ ts: getTs('19:41'), utcOffsetMin: 60, bpm: 82 });
 const SOURCE: SurfaceSource = {
-  monitor: {
-    phase: 'watching',
-    aboveSince: null,
-    nudgeCount: 0,
-    snoozeUntil: null,
-    quietUntil: null,
-    sensorStatus: 'valid',
-    effectiveLimit: 100,
-  },
+  monitor: WATCHING_MONITOR,
   latestReading: READING,
   settings: DEFAULT_SETTINGS,
   summary: { ...createSummary('2027-01-09', DEFAULT_SETTINGS, null), minutesAbove: 12 },

@@ -1,28 +1,17 @@
 import { getRemainingBudgetMin } from '~/domain/monitor/budget';
 import { getDayBudgetMin } from '~/domain/monitor/reducedLimit';
-import { getMaxReadingAgeMs } from '~/domain/monitor/staleness';
 import type { DailySummary, Reading } from '~/domain/records';
+import { addDays, getLocalDate, getMsUntilMidnight } from '~/domain/time';
 import {
-  addDays,
-  getLocalDate,
-  getMsUntilMidnight,
-  getTimeOfDayMs,
-  MS_PER_MIN,
-  type ZonedTime,
-} from '~/domain/time';
-import {
-  getReportedQuietUntil,
   presentLiveView,
   STATUS_STYLES,
   type LiveSource,
   type LiveView,
 } from '~/features/monitor/presentation';
+import { getSnapshotValidity } from '~/features/monitor/snapshotValidity';
 import type { Localizer } from '~/i18n/localizer';
 import type { Tone } from '~/theme/colors';
 import type { Snapshot } from '../../services/surfaces';
-
-/** A network time correction of up to this size does not make a snapshot stale. */
-const CLOCK_CORRECTION_MS = MS_PER_MIN;
 
 export interface SurfaceSource extends Omit<LiveSource, 'surface'> {
   summary: DailySummary;
@@ -37,24 +26,6 @@ export interface SurfaceView {
   quietEndTime: string | null;
   /** Null when the minutes left are unknown. */
   budget: { remainingMin: number; totalMin: number } | null;
-}
-
-function getValidFromTs({ reading }: LiveView, now: ZonedTime): number {
-  return (reading?.ts ?? now.ts - getTimeOfDayMs(now)) - CLOCK_CORRECTION_MS;
-}
-
-/** Returns the first time at which the reading, the status or the budget of `view` may be false. */
-function getExpiryTs(view: LiveView, { monitor, settings, now }: SurfaceSource): number {
-  const maxAgeMs = getMaxReadingAgeMs(settings.samplingMode, 'snapshot');
-  const expiryTimes = [now.ts + getMsUntilMidnight(now)];
-  const quietUntil = getReportedQuietUntil(monitor, now);
-  if (quietUntil !== null) expiryTimes.push(quietUntil);
-  if (view.reading !== null) expiryTimes.push(view.reading.ts + maxAgeMs);
-  if (view.status === 'acquiring') expiryTimes.push(now.ts + maxAgeMs);
-  if (view.status === 'snoozed' && monitor.snoozeUntil !== null) {
-    expiryTimes.push(monitor.snoozeUntil);
-  }
-  return Math.min(...expiryTimes);
 }
 
 function presentCurrentView(view: LiveView, source: SurfaceSource, { t }: Localizer): SurfaceView {
@@ -100,10 +71,12 @@ export function presentSnapshot<Content>(
 ): Snapshot<Content> {
   const liveView = presentLiveView({ ...source, surface: 'snapshot' }, localizer);
   const currentView = presentCurrentView(liveView, source, localizer);
+  const { validFromTs, expiryTs } = getSnapshotValidity(liveView, source, source.now.ts);
+  const budgetResetTs = source.now.ts + getMsUntilMidnight(source.now);
   return {
     current: presentContent(currentView),
     stale: presentContent(presentStaleView(currentView, source, localizer)),
-    validFromTs: getValidFromTs(liveView, source.now),
-    expiryTs: getExpiryTs(liveView, source),
+    validFromTs,
+    expiryTs: Math.min(expiryTs ?? Infinity, budgetResetTs),
   };
 }
