@@ -8,12 +8,14 @@ interface AppTextProps extends TextProps {
   /** Overrides the weight of `variant`. */
   weight?: FontWeight;
   color?: ColorRole;
+  'aria-live'?: 'polite' | 'assertive';
 }
 
 export function AppText({
   variant = 'body',
   weight,
   color = 'text',
+  'aria-live': liveRegion,
   style,
   ...textProps
 }: AppTextProps) {
@@ -21,6 +23,8 @@ export function AppText({
   return (
     <Text
       {...textProps}
+      // Unlike `View`, `Text` ignores `aria-live` on Android.
+      accessibilityLiveRegion={liveRegion}
       style={[
         styles.text,
         textVariants[variant],

@@ -24,7 +24,7 @@ export function QuietTimeControls() {
 
   return (
     <View style={styles.section}>
-      <View aria-live="polite">
+      <View accessible aria-live="polite">
         {current ? (
           <QuietLabel text={t('monitor.quiet.until', { time: current.endTime })} />
         ) : (
