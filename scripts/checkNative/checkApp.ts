@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { checkAutolinking } from './autolinkingCheck';
 import { checkBundle } from './bundleCheck';
@@ -7,7 +6,7 @@ import { checkDeclaration } from './declarationCheck';
 import { exportBundle, prebuildApp, resolveLinkedModules } from './expoCommands';
 import { checkManifests } from './manifestCheck';
 import { checkResources } from './resourceCheck';
-import { filterBySuffix, readAndroidSources, type SourceFile } from './sourceFiles';
+import { filterBySuffix, readAndroidSources, readSourceFile, type SourceFile } from './sourceFiles';
 import { parseTopLevelElements } from './xml';
 
 /** Expo's template names these resources of AppCompat. */
@@ -27,10 +26,6 @@ export interface AppDefinition {
   foreignPackages: string[];
 }
 
-function readSource(filePath: string): SourceFile {
-  return { path: filePath, text: readFileSync(filePath, 'utf8') };
-}
-
 function parseManifests(files: SourceFile[]) {
   return parseTopLevelElements(filterBySuffix(files, 'AndroidManifest.xml'));
 }
@@ -44,12 +39,12 @@ export async function checkApp(app: AppDefinition): Promise<Record<string, strin
 
   const appFiles = readAndroidSources(path.join(directory, 'android/app'));
   const modules = moduleDirectories.map((moduleDirectory) => ({
-    declaration: readSource(`${moduleDirectory}/index.ts`),
+    declaration: readSourceFile(`${moduleDirectory}/index.ts`),
     files: readAndroidSources(`${moduleDirectory}/android`),
   }));
   const moduleFiles = modules.flatMap(({ files }) => files);
   const expectedManifests = ['shared', app.name].map((name) =>
-    readSource(path.join(__dirname, 'expectedManifests', `${name}.xml`)),
+    readSourceFile(path.join(__dirname, 'expectedManifests', `${name}.xml`)),
   );
   const resourceProblems = await Promise.all([
     checkResources(appFiles, LIBRARY_RESOURCES),

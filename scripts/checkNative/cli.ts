@@ -1,4 +1,5 @@
 import expoPackage from 'expo/package.json';
+import { runCommand } from '../../dev/runCommand';
 import phonePackage from '../../package.json';
 import watchPackage from '../../watch/package.json';
 import { checkApp, type AppDefinition } from './checkApp';
@@ -49,7 +50,4 @@ async function checkApps(): Promise<void> {
   }
 }
 
-checkApps().catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-});
+void runCommand('check:native', checkApps);

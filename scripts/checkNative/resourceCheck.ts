@@ -5,8 +5,9 @@ import { parseTopLevelElements } from './xml';
 async function listDefinitions(file: SourceFile): Promise<string[]> {
   const [, type, fileName] = /\/res\/([a-z]+)[^/]*\/(\w+)\./.exec(file.path) ?? [];
   if (type === undefined || fileName === undefined) return [];
-  if (type !== 'values')
+  if (type !== 'values') {
     return [`${type}/${fileName}`, ...listCaptures(file.text, /@\+(id\/\w+)/g)];
+  }
 
   const elements = await parseTopLevelElements([file]);
   return elements.map(({ tag, attributes }) => {

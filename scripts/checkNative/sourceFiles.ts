@@ -12,16 +12,18 @@ export function getRepositoryPath(filePath: string): string {
   return path.relative('.', filePath).replaceAll(path.sep, '/');
 }
 
+export function readSourceFile(filePath: string): SourceFile {
+  const isText = /\.(kt|ts|xml)$/.test(filePath);
+  return { path: filePath, text: isText ? readFileSync(filePath, 'utf8') : '' };
+}
+
 /** Reads the source sets of an Android project that are part of a release build. */
 export function readAndroidSources(projectDirectory: string): SourceFile[] {
   const sourceDirectory = path.join(projectDirectory, 'src');
   return readdirSync(sourceDirectory, { recursive: true, encoding: 'utf8' })
     .map((entry) => getRepositoryPath(path.join(sourceDirectory, entry)))
     .filter((filePath) => /\/src\/(main|release)\//.test(filePath) && statSync(filePath).isFile())
-    .map((filePath) => ({
-      path: filePath,
-      text: /\.(kt|xml)$/.test(filePath) ? readFileSync(filePath, 'utf8') : '',
-    }));
+    .map(readSourceFile);
 }
 
 export function filterBySuffix(files: SourceFile[], suffix: string): SourceFile[] {

@@ -1,16 +1,17 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
+import { runCommand } from '../../dev/runCommand';
+import { createResourceFiles } from './androidResources';
 import { createAppImages } from './appImages';
 import { renderImages } from './renderImages';
 import { createTileImages } from './tileImages';
 import { createToneFiles } from './tones';
 import { createWidgetImages } from './widgetImages';
-import { createWidgetResourceFiles } from './widgetResources';
 
 async function generateAssets(): Promise<void> {
   const files: Record<string, Buffer | string> = {
     ...createToneFiles(),
-    ...createWidgetResourceFiles(),
+    ...createResourceFiles(),
     ...(await renderImages({
       ...createAppImages(),
       ...createWidgetImages(),
@@ -24,4 +25,4 @@ async function generateAssets(): Promise<void> {
   }
 }
 
-void generateAssets();
+void runCommand('assets', generateAssets);

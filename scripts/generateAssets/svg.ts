@@ -19,10 +19,7 @@ export function drawMark(color: string): string {
       stroke-linecap="round" stroke-linejoin="round" />`;
 }
 
-export function drawMarkOnTile(
-  colors: Colors,
-  cornerRadius: number = brandMark.cornerRadius,
-): string {
+export function drawAppIcon(colors: Colors, cornerRadius: number = brandMark.cornerRadius): string {
   return `
     <rect width="${size}" height="${size}" rx="${cornerRadius}" fill="${colors.accent}" />
     ${drawMark(colors.onAccent)}`;

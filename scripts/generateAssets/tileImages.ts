@@ -1,10 +1,10 @@
 import { en } from '~/i18n/en';
 import { watchColors } from '~/theme/colors';
 import { fontFamilies } from '~/theme/typography';
+import { SURFACES_RES_DIRECTORY } from './androidResources';
 import type { SvgImage } from './svg';
 
-const PREVIEW_PATH =
-  'watch/modules/watch-surfaces/android/src/main/res/drawable-nodpi/surfaces_tile_preview.png';
+const PREVIEW_PATH = `${SURFACES_RES_DIRECTORY}/drawable-nodpi/surfaces_tile_preview.png`;
 const PREVIEW_SIZE_PX = 400;
 
 /** Draws the tile with a sample reading, for the watch's tile picker. */

@@ -5,8 +5,8 @@ import { brandMark } from '~/theme/brandMark';
 import { darkColors, lightColors, type Colors } from '~/theme/colors';
 import type { IconName } from '~/theme/icons';
 import { fontFamilies } from '~/theme/typography';
-import { drawMarkOnTile, type SvgImage } from './svg';
-import { getWidgetResourceName, WIDGET_RES_DIRECTORY } from './widgetResources';
+import { getResourceName, WIDGET_RES_DIRECTORY } from './androidResources';
+import { drawAppIcon, type SvgImage } from './svg';
 
 const LIGHT_DIRECTORY = `${WIDGET_RES_DIRECTORY}/drawable-xxxhdpi`;
 const DARK_DIRECTORY = `${WIDGET_RES_DIRECTORY}/drawable-night-xxxhdpi`;
@@ -25,7 +25,7 @@ function drawIcon(icon: IconName, color: string): string {
 }
 
 function drawSmallMark(colors: Colors): string {
-  return `<g transform="scale(${MARK_SIZE_DP / brandMark.size})">${drawMarkOnTile(colors)}</g>`;
+  return `<g transform="scale(${MARK_SIZE_DP / brandMark.size})">${drawAppIcon(colors)}</g>`;
 }
 
 /** Draws `home_widget.xml` with a sample reading, for the launcher's widget picker. */
@@ -65,7 +65,7 @@ export function createWidgetImages(): Record<string, SvgImage> {
     ...createThemedImages(DARK_DIRECTORY, darkColors),
   };
   for (const { icon } of Object.values(STATUS_STYLES)) {
-    const path = `${LIGHT_DIRECTORY}/${getWidgetResourceName(`icon-${icon}`)}.png`;
+    const path = `${LIGHT_DIRECTORY}/${getResourceName('widget_icon', icon)}.png`;
     images[path] = createImage(ICON_SIZE_DP, ICON_SIZE_DP, drawIcon(icon, 'black'));
   }
   return images;
