@@ -35,7 +35,7 @@ const phoneScenarios: Omit<Scenario, 'surface'>[] = [
     sampleDayCount: 1,
     setUp: playEpisodes,
     presses: ['Log', '3 brief crossings', 'Brief crossing, 7 s · peak 106, 20:00'],
-    scrollToText: 'Above while snoozed',
+    scrollToText: 'Above, alerts paused',
   },
   {
     name: 'annotations-tags-chosen',

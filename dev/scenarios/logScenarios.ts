@@ -45,7 +45,7 @@ const phoneScenarios: Omit<Scenario, 'surface'>[] = [
     sampleDayCount: 1,
     setUp: playEpisodes,
     presses: ['Log', '3 brief crossings'],
-    scrollToText: 'Above while snoozed',
+    scrollToText: 'Above, alerts paused',
   },
   { name: 'log-calendar', sampleDayCount: 7, presses: ['Log', OPEN_CALENDAR] },
   {

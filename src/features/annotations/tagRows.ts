@@ -1,7 +1,7 @@
 import type { DayAnnotation, EpisodeTag } from '~/domain/annotations';
 import type { RecoveryEpisode, Stored } from '~/domain/records';
 import type { LogRow } from '../log/logRows';
-import type { LogEntry } from '../log/logSections';
+import type { LogEntry } from '../log/logEntries';
 
 type Episode = Stored<RecoveryEpisode>;
 

@@ -1,18 +1,9 @@
 import type { DayLog } from '~/domain/dayLog';
-import { SEC_PER_MIN } from '~/domain/time';
 import type { Localizer } from '~/i18n/localizer';
+import { formatTotal, roundMinutesAbove } from './totals';
 
 export function isDayEmpty({ summary, events, buckets }: DayLog): boolean {
   return !summary?.minutesMonitored && events.length === 0 && buckets.every((bucket) => !bucket);
-}
-
-/** Uses seconds under a minute, so that a short time never reads as `0 min`. */
-export function formatTotal(
-  durationMin: number,
-  { formatMinutes, formatSeconds }: Localizer,
-): string {
-  const isUnderOneMinute = durationMin > 0 && durationMin < 1;
-  return isUnderOneMinute ? formatSeconds(durationMin * SEC_PER_MIN) : formatMinutes(durationMin);
 }
 
 export function presentDayStats(
@@ -20,7 +11,8 @@ export function presentDayStats(
   localizer: Localizer,
 ): { label: string; value: string }[] {
   const { t } = localizer;
-  const { minutesAbove = 0, minutesMonitored = 0 } = summary ?? {};
+  const minutesAbove = summary ? roundMinutesAbove(summary) : 0;
+  const minutesMonitored = summary?.minutesMonitored ?? 0;
   const nudgeCount = events.filter(({ type }) => type === 'nudge').length;
   return [
     { label: t('log.stats.above'), value: formatTotal(minutesAbove, localizer) },

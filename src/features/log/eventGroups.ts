@@ -16,6 +16,10 @@ export interface EventGroup {
   events: LoggedEvent[];
 }
 
+export function hasAlertEvent({ events }: EventGroup): boolean {
+  return events.some(({ type }) => type === 'nudge' || type === 'alarm' || type === 'snooze');
+}
+
 function isStartOrStop({ type }: LoggedEvent): boolean {
   return type === 'start' || type === 'stop';
 }

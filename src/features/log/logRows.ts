@@ -1,4 +1,4 @@
-import type { LogEntry } from './logSections';
+import type { LogEntry } from './logEntries';
 
 export type LogRow =
   | { type: 'entry'; key: string; entry: LogEntry }

@@ -2,7 +2,7 @@ import { median } from 'd3-array';
 import { hasNote } from '~/domain/annotations';
 import type { Range } from '~/domain/range';
 import type { Localizer } from '~/i18n/localizer';
-import { formatTotal } from '../log/dayStats';
+import { formatTotal, roundMinutesAbove } from '../log/totals';
 import { listCrashDayIndexes } from '../trends/crashDays';
 import { listSummaries, type Period } from '../trends/period';
 import { presentRestingRate } from '../trends/restingRate';
@@ -25,7 +25,7 @@ export function listKeyFacts(period: Period, localizer: Localizer): KeyFact[] {
   const limitsBpm = summaries.map((summary) => summary.limitBpm);
   const limitRange = { min: Math.min(...limitsBpm), max: Math.max(...limitsBpm) };
   const medianMonitoredMin = median(summaries, (summary) => summary.minutesMonitored) ?? 0;
-  const medianAboveMin = median(summaries, (summary) => summary.minutesAbove) ?? 0;
+  const medianAboveMin = median(summaries, roundMinutesAbove) ?? 0;
   const restingRate = presentRestingRate(period, localizer);
 
   return [

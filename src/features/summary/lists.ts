@@ -1,7 +1,7 @@
 import { hasNote } from '~/domain/annotations';
 import { addDays, getLocalDate } from '~/domain/time';
 import type { Localizer } from '~/i18n/localizer';
-import { getStartTime } from '../log/logSections';
+import { getEpisodeStartTime } from '../log/episodeTimes';
 import { describeCrashRuns, listCrashRuns } from '../trends/crashDays';
 import { listTaggedEpisodes, type Period } from '../trends/period';
 import { estimateLineCount } from './lineCount';
@@ -21,8 +21,8 @@ export function presentLongestEpisodes(period: Period, localizer: Localizer) {
   );
   const rows = episodes.slice(0, MAX_EPISODE_COUNT).map((episode) => ({
     start: t('trends.recovery.episodeTime', {
-      date: formatDate(getLocalDate(getStartTime(episode)), 'short'),
-      time: formatTime(getStartTime(episode)),
+      date: formatDate(getLocalDate(getEpisodeStartTime(episode)), 'short'),
+      time: formatTime(getEpisodeStartTime(episode)),
     }),
     duration: formatSeconds(episode.aboveSec),
     peak: t('common.bpmValue', { bpm: episode.peakBpm }),

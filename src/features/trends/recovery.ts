@@ -4,6 +4,7 @@ import { getTimeOfDayMs, MS_PER_DAY, SEC_PER_MIN, type ZonedTime } from '~/domai
 import type { Localizer } from '~/i18n/localizer';
 import type { ChartView, LegendEntry, Point, ValueAxisView } from '../charts/model';
 import { findGaps } from '../charts/slots';
+import { getEpisodeEndTime } from '../log/episodeTimes';
 import type { Period } from './period';
 
 /** Most recoveries take seconds and a few take many minutes, so the axis is logarithmic. */
@@ -28,9 +29,10 @@ export interface RecoveryView extends ChartView {
 
 function listEpisodePoints({ days }: Period): EpisodePoint[] {
   return days.flatMap((day, dayIndex) =>
-    (day?.episodes ?? []).map(({ backUnder, utcOffsetMin, peakRecoverySec, peakBpm }) => {
-      const time = { ts: backUnder, utcOffsetMin };
-      return { x: dayIndex + getTimeOfDayMs(time) / MS_PER_DAY, y: peakRecoverySec, time, peakBpm };
+    (day?.episodes ?? []).map((episode) => {
+      const time = getEpisodeEndTime(episode);
+      const x = dayIndex + getTimeOfDayMs(time) / MS_PER_DAY;
+      return { x, y: episode.peakRecoverySec, time, peakBpm: episode.peakBpm };
     }),
   );
 }

@@ -1,7 +1,7 @@
 import { EPISODE_TAGS, getTagTotal, type EpisodeTag } from '~/domain/annotations';
 import { SEC_PER_MIN } from '~/domain/time';
 import type { Localizer } from '~/i18n/localizer';
-import { formatTotal } from '../log/dayStats';
+import { formatTotal } from '../log/totals';
 import { listTaggedEpisodes, type Period } from './period';
 
 interface TotalView {

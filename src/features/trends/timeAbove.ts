@@ -5,6 +5,7 @@ import type { Localizer } from '~/i18n/localizer';
 import type { Bar, ChartView, LegendEntry, Readout, ValueAxisView } from '../charts/model';
 import { fillThresholds, findGaps, getSlotCenter, getSlotIndex } from '../charts/slots';
 import { createValueTicks } from '../charts/valueTicks';
+import { formatTotal, roundMinutesAbove } from '../log/totals';
 import { CRASH_MARK, formatCrashDays, listCrashDayIndexes } from './crashDays';
 import { listSummaries, type Period } from './period';
 
@@ -58,23 +59,23 @@ function createLegend(
 
 /** Returns null for a period without a monitored day. */
 export function presentTimeAbove(period: Period, localizer: Localizer): TimeAboveView | null {
-  const { t, formatMinutes } = localizer;
+  const { t } = localizer;
   const summaries = listSummaries(period);
   const lastSummary = summaries.at(-1);
   if (lastSummary === undefined) return null;
 
-  const minutesAbove = summaries.map((summary) => summary.minutesAbove);
+  const minutesAbove = summaries.map(roundMinutesAbove);
   const recordedBudgetsMin = period.days.map((day) => day?.summary.budgetMin ?? null);
   const budgetsMin = fillThresholds(recordedBudgetsMin, lastSummary.budgetMin);
   const bars = splitBarsByBudget(period);
   const crashDays = formatCrashDays(period, localizer);
   const rangeSummary = t('trends.timeAbove.summary', {
-    shortest: formatMinutes(Math.min(...minutesAbove)),
-    longest: formatMinutes(Math.max(...minutesAbove)),
+    shortest: formatTotal(Math.min(...minutesAbove), localizer),
+    longest: formatTotal(Math.max(...minutesAbove), localizer),
   });
   return {
     keyFigure: t(summaries.length === 1 ? 'trends.timeAbove.single' : 'trends.timeAbove.typical', {
-      duration: formatMinutes(median(minutesAbove) ?? 0),
+      duration: formatTotal(median(minutesAbove) ?? 0, localizer),
     }),
     budgetSummary: t('trends.timeAbove.withinBudget', {
       withinCount: bars.barsWithinBudget.length,
@@ -95,8 +96,9 @@ export function presentTimeAbove(period: Period, localizer: Localizer): TimeAbov
 export function presentTimeAboveReadout(
   { firstDate, days, annotations }: Period,
   x: number,
-  { t, formatDate, formatMinutes }: Localizer,
+  localizer: Localizer,
 ): Readout {
+  const { t, formatDate, formatMinutes } = localizer;
   const index = getSlotIndex(x, days.length);
   const date = formatDate(addDays(firstDate, index), 'full');
   const dayDetails = annotations[index]?.hasPem ? [date, t('annotations.crashDay')] : [date];
@@ -106,11 +108,15 @@ export function presentTimeAboveReadout(
   }
   return {
     x: getSlotCenter(index),
-    value: t('trends.timeAbove.above', { duration: formatMinutes(summary.minutesAbove) }),
+    value: t('trends.timeAbove.above', {
+      duration: formatTotal(roundMinutesAbove(summary), localizer),
+    }),
     details: [
       ...dayDetails,
       t('trends.timeAbove.budget', { duration: formatMinutes(summary.budgetMin) }),
-      t('trends.timeAbove.monitored', { duration: formatMinutes(summary.minutesMonitored) }),
+      t('trends.timeAbove.monitored', {
+        duration: formatTotal(summary.minutesMonitored, localizer),
+      }),
     ],
   };
 }

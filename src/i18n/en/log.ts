@@ -7,7 +7,7 @@ export const log = {
   episodeTitle: '{{timeRange}} · peak {{peakBpm}}',
   episodeDetail: '{{duration}} · peak {{peakBpm}}',
   aboveLimit: 'Above your limit',
-  aboveWhileSnoozed: 'Above while snoozed',
+  aboveWhilePaused: 'Above, alerts paused',
   briefCrossings_one: 'Brief crossing',
   briefCrossings_other: '{{count}} brief crossings',
   briefCrossingsDetail: 'Too short for a nudge',
@@ -19,7 +19,7 @@ export const log = {
   },
   emptyDay: {
     titleToday: 'Nothing recorded today',
-    bodyToday: 'Readings appear here while monitoring is on and your watch is in reach.',
+    bodyToday: 'Readings appear here while monitoring is on and your watch is connected.',
     titlePast: 'Nothing recorded on this day',
     bodyPast: 'The calendar marks the days with readings.',
     action: 'Open the calendar',
@@ -44,7 +44,7 @@ export const log = {
   delete: {
     title: 'Delete log',
     scopeLabel: 'What to delete',
-    body: 'This removes readings and events from your phone and your watch, along with your tags, crash marks and notes. It can’t be undone.',
+    body: 'This removes readings and events from your phone and your watch, along with your tags, crash days and notes. It can’t be undone.',
     notes: {
       budget: 'Today’s budget starts again.',
       adaptiveLimit: 'Your limit may go back to the fixed {{limitBpm}} bpm for a while.',
@@ -58,6 +58,6 @@ export const log = {
     watchUnreachable:
       'It is gone from your phone, and will be removed from your watch when it reconnects.',
     failedTitle: 'Deleting didn’t finish',
-    failedBody: 'Your phone’s storage refused the change. Free some space, then try again.',
+    failedBody: 'Free some space on your phone, then try again.',
   },
 } as const;

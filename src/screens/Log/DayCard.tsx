@@ -2,8 +2,10 @@ import { Card } from '~/components/cards/Card';
 import { StatRow } from '~/components/cards/StatRow';
 import { DayGraph } from '~/components/charts/DayGraph';
 import { Divider } from '~/components/lists/Divider';
-import { getBucketIndex, type DayLog } from '~/domain/dayLog';
+import type { DayLog } from '~/domain/dayLog';
 import { presentDayStats } from '~/features/log/dayStats';
+import { selectConfirmedDayValues } from '~/features/today/daySelectors';
+import { getLastKnownBucketIndex } from '~/features/today/lastKnownBucket';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { usePhoneRuntime, usePhoneState } from '~/state/phoneContext';
 
@@ -12,7 +14,12 @@ export function DayCard({ pastDay }: { pastDay: DayLog | null }) {
   const localizer = useLocalizer();
   const { clock } = usePhoneRuntime().services;
   const day = usePhoneState((state) => pastDay ?? state.today);
-  const limitBpm = usePhoneState((state) => (day.summary ?? state.settings).limitBpm);
+  const limitBpm = usePhoneState(
+    (state) => (pastDay?.summary ?? selectConfirmedDayValues(state)).limitBpm,
+  );
+  const currentBucketIndex = usePhoneState((state) =>
+    pastDay ? null : getLastKnownBucketIndex(state, clock.getNow()),
+  );
 
   return (
     <Card>
@@ -21,7 +28,7 @@ export function DayCard({ pastDay }: { pastDay: DayLog | null }) {
         buckets={day.buckets}
         events={day.events}
         limitBpm={limitBpm}
-        currentBucketIndex={pastDay ? null : getBucketIndex(clock.getNow())}
+        currentBucketIndex={currentBucketIndex}
       />
       <Divider />
       <StatRow stats={presentDayStats(day, localizer)} />

@@ -3,7 +3,7 @@ import { IconBadge } from '~/components/lists/IconBadge';
 import { ListRow } from '~/components/lists/ListRow';
 import { Icon } from '~/components/primitives/Icon';
 import { Touchable } from '~/components/primitives/Touchable';
-import { BRIEF_STYLE } from '~/features/log/logSections';
+import { BRIEF_CROSSING_STYLE } from '~/features/log/logEntries';
 
 interface FoldRowProps {
   crossingCount: number;
@@ -11,7 +11,7 @@ interface FoldRowProps {
   onToggle: () => void;
 }
 
-/** Stands for several brief crossings, and shows or hides them. */
+/** Represents several brief crossings, and shows or hides them. */
 export function FoldRow({ crossingCount, isExpanded, onToggle }: FoldRowProps) {
   const { t } = useTranslation();
   const title = t('log.briefCrossings', { count: crossingCount });
@@ -27,7 +27,7 @@ export function FoldRow({ crossingCount, isExpanded, onToggle }: FoldRowProps) {
         title={title}
         titleWeight="semibold"
         subtitle={subtitle}
-        leading={<IconBadge {...BRIEF_STYLE} />}
+        leading={<IconBadge {...BRIEF_CROSSING_STYLE} />}
         trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textMuted" />}
       />
     </Touchable>

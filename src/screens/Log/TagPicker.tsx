@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { ActionMessage } from '~/components/controls/ActionMessage';
 import { EPISODE_TAGS, type EpisodeTag } from '~/domain/annotations';
 import type { RecoveryEpisode } from '~/domain/records';
-import { getStartTime } from '~/features/log/logSections';
+import { getEpisodeStartTime } from '~/features/log/episodeTimes';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { spacing } from '~/theme/tokens';
 import { TagButton } from './TagButton';
@@ -21,7 +21,7 @@ export function TagPicker({ episode, selectedTag, onToggle }: TagPickerProps) {
   const [hasFailed, setHasFailed] = useState(false);
   const scroller = useRef<ScrollView>(null);
   const tags = selectedTag ? [selectedTag] : EPISODE_TAGS;
-  const time = formatTime(getStartTime(episode));
+  const time = formatTime(getEpisodeStartTime(episode));
   const hint = t(selectedTag ? 'annotations.removeTagHint' : 'annotations.addTagHint', { time });
 
   function toggleTag(tag: EpisodeTag): void {

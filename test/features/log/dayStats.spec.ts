@@ -23,7 +23,9 @@ describe('presentDayStats', () => {
   it.each([
     [0, '0 min'],
     [0.2, '12 s'],
-  ])('shows %d minutes above as %s', (minutesAbove, expectedValue) => {
+    [24.6, '24 min'],
+    [30.2, '31 min'],
+  ])('shows %d minutes of a 30 min budget as %s', (minutesAbove, expectedValue) => {
     const summary = { ...emptySummary, minutesAbove };
 
     expect(presentDayStats({ summary, events: [] }, localizer)[0]?.value).toBe(expectedValue);
@@ -37,7 +39,7 @@ describe('isDayEmpty', () => {
     ['monitored time', { summary: { ...emptySummary, minutesMonitored: 1 } }, false],
     ['an event', { events: [createEvent('start', '08:00:00')] }, false],
     ['a reading', { buckets: [{ minBpm: 70, maxBpm: 70, effectiveLimit: 100 }] }, false],
-  ])('judges a day with %s', (_, contents, expectedResult) => {
+  ])('classifies a day with %s', (_, contents, expectedResult) => {
     expect(isDayEmpty({ ...createEmptyDayLog('2027-01-08'), ...contents })).toBe(expectedResult);
   });
 });

@@ -1,5 +1,5 @@
 import { listLogRows } from '~/features/log/logRows';
-import type { LogEntry } from '~/features/log/logSections';
+import type { LogEntry } from '~/features/log/logEntries';
 
 function listRowKeys(ids: string[], expandedKeys: string[] = []): string[] {
   const entries = ids.map((id): LogEntry => ({

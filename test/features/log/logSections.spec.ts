@@ -74,10 +74,19 @@ describe('an episode without a nudge', () => {
     ]);
   });
 
-  it('is listed although a snooze left it without events', () => {
+  it('is listed although a snooze or quiet time left it without events', () => {
     const outline = getOutline([], [createEpisode('09:00:00', '09:04:00')]);
 
-    expect(outline).toEqual([[null, 'Above while snoozed']]);
+    expect(outline).toEqual([[null, 'Above, alerts paused']]);
+  });
+
+  it.each([
+    ['under the limit', [createEvent('resume', '09:04:30')]],
+    ['just before the drop', [createEvent('resume', '09:03:58'), createEvent('below', '09:04:01')]],
+  ])('is listed when its snooze ended %s', (_, events) => {
+    const outline = getOutline(events, [createEpisode('09:00:00', '09:04:00')]);
+
+    expect(outline).toEqual([[null, 'Snooze ended', 'Above, alerts paused']]);
   });
 
   it.each([

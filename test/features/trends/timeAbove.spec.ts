@@ -49,6 +49,16 @@ describe('presentTimeAbove', () => {
     });
   });
 
+  it.each([
+    [0.2, '12 s on one day'],
+    [24.6, '24 min on one day'],
+    [30.2, '31 min on one day'],
+  ])('rounds %d minutes of a 30 min budget to "%s"', (minutesAbove, expectedKeyFigure) => {
+    const view = presentTimeAbove(createTestPeriod([{ minutesAbove }]), localizer);
+
+    expect(view?.keyFigure).toBe(expectedKeyFigure);
+  });
+
   it('keeps an axis of whole minutes when every value is 0', () => {
     const view = presentTimeAbove(createTestPeriod([{ budgetMin: 0 }]), localizer);
 

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { MS_PER_DAY } from '~/domain/time';
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MIN } from '~/domain/time';
 import type { Simulation } from '../../../dev/simulation';
 import { createTestPair } from '../../support/createTestPair';
 import { pressControl } from '../../support/phoneActions';
@@ -53,6 +53,19 @@ describe('the event list', () => {
     await pressControl('button', '2 brief crossings');
 
     expect(screen.getAllByText(/^[46] s · peak 120$/)).toHaveLength(2);
+  });
+});
+
+describe('the graph of today', () => {
+  it('does not call the time since a disconnection unmonitored', async () => {
+    const { phone, link, timeline } = createTestPair({}, { startTime: '2027-01-09T00:00:00Z' });
+    timeline.advanceBy(MS_PER_MIN);
+    link.setStatus('outOfRange');
+    timeline.advanceBy(MS_PER_HOUR);
+
+    await renderPhone(phone, { tab: 'Log' });
+
+    expect(screen.queryByText('Not monitored', { includeHiddenElements: true })).toBeNull();
   });
 });
 
