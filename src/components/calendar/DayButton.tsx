@@ -1,14 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import type { LocalDate } from '~/domain/time';
-import type { DayStatus } from '~/features/calendar/presentation';
+import { DAY_STATUS_MARKS, type DayStatus } from '~/features/calendar/presentation';
 import { CRASH_MARK } from '~/features/trends/crashDays';
 import { useColors } from '~/hooks/useColors';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { radii, spacing } from '~/theme/tokens';
-import { LegendSymbol } from '../charts/LegendSymbol';
+import { LegendSymbol, SYMBOL_SIZE_DP } from '../charts/LegendSymbol';
 import { AppText } from '../primitives/AppText';
 import { Touchable } from '../primitives/Touchable';
-import { DayStatusMark } from './DayStatusMark';
 import { WeekdayLabel } from './WeekdayLabel';
 
 /** Two digits at this scale still fit a seventh of a 320 dp screen. */
@@ -25,12 +24,13 @@ interface DayButtonProps {
   onSelect: (date: LocalDate) => void;
 }
 
-/** One of the seven days in a row of the week strip or the calendar. */
+/** One day of the week strip or the calendar. */
 export function DayButton(props: DayButtonProps) {
   const { date, status, hasPem, isSelected, isToday, hasWeekday, disabled, onSelect } = props;
   const { t, formatDate } = useLocalizer();
   const colors = useColors();
   const selectedColor = isSelected ? 'onAccent' : undefined;
+  const statusMark = DAY_STATUS_MARKS[status];
   const label = t(hasPem ? 'log.calendar.crashDay' : 'log.calendar.day', {
     date: isToday ? t('common.today') : formatDate(date, 'full'),
     status: t(`log.calendar.status.${status}`),
@@ -55,7 +55,9 @@ export function DayButton(props: DayButtonProps) {
         {new Date(date).getUTCDate()}
       </AppText>
       <View style={styles.marks}>
-        <DayStatusMark status={status} color={disabled ? 'surface' : selectedColor} />
+        {!disabled && (
+          <LegendSymbol symbol={statusMark.symbol} color={selectedColor ?? statusMark.color} />
+        )}
         {hasPem && (
           <LegendSymbol symbol={CRASH_MARK.symbol} color={selectedColor ?? CRASH_MARK.color} />
         )}
@@ -65,8 +67,8 @@ export function DayButton(props: DayButtonProps) {
 }
 
 const styles = StyleSheet.create({
-  // Seven full-size targets need 336 dp, so a narrower row divides its width instead.
+  // Seven full-size targets need 336 dp, so a narrower calendar divides its width instead.
   button: { flex: 1, minWidth: 0, alignItems: 'center', gap: 2, borderRadius: radii.list },
-  marks: { flexDirection: 'row', gap: 2 },
+  marks: { flexDirection: 'row', gap: 2, height: SYMBOL_SIZE_DP },
   withWeekday: { paddingVertical: spacing.xs },
 });

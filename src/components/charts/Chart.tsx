@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
+import { listLegendEntries } from '~/features/charts/legend';
 import type { ChartView, Point, Readout } from '~/features/charts/model';
 import { useLayoutWidth } from '~/hooks/useLayoutWidth';
+import { useLocalizer } from '~/hooks/useLocalizer';
 import { spacing } from '~/theme/tokens';
-import { AppText } from '../primitives/AppText';
-import { ChartLegend } from './ChartLegend';
+import { ChartLabel } from './ChartLabel';
 import { GapBands } from './GapBands';
 import { GridLines } from './GridLines';
+import { Legend } from './Legend';
 import { createPlotScales, type PlotScales } from './plotScales';
 import { TouchReadout } from './TouchReadout';
 import { ValueAxis } from './ValueAxis';
@@ -16,7 +18,7 @@ const PLOT_HEIGHT_DP = 150;
 
 interface ChartProps {
   view: ChartView;
-  /** Room under the plot in which `renderMarks` may also draw. */
+  /** The height under the plot in which `renderMarks` may also draw. */
   footerHeight?: number;
   timeAxis: ReactNode;
   /** Returns SVG elements, which are drawn over the grid. */
@@ -26,17 +28,18 @@ interface ChartProps {
 
 /** The frame of every phone chart: axes, grid, gaps, legend, touch readout and spoken summary. */
 export function Chart({ view, footerHeight = 0, timeAxis, renderMarks, getReadout }: ChartProps) {
+  const localizer = useLocalizer();
   const { width, onLayout } = useLayoutWidth();
   const scales = createPlotScales(view, width, PLOT_HEIGHT_DP);
   const height = PLOT_HEIGHT_DP + footerHeight;
-  const { valueAxis, annotation } = view;
+  const { valueAxis, plotLabel } = view;
 
   return (
     <View>
       {valueAxis.unit !== undefined && (
-        <AppText aria-hidden variant="chartLabel" color="textMuted" style={styles.unit}>
+        <ChartLabel aria-hidden style={styles.unit}>
           {valueAxis.unit}
-        </AppText>
+        </ChartLabel>
       )}
       <View style={styles.columns}>
         <View style={styles.plotColumn}>
@@ -48,19 +51,17 @@ export function Chart({ view, footerHeight = 0, timeAxis, renderMarks, getReadou
                 {renderMarks(scales)}
               </Svg>
             )}
-            {annotation && (
-              <AppText
+            {plotLabel && (
+              <ChartLabel
                 aria-hidden
-                variant="chartLabel"
                 weight="semibold"
-                color="textMuted"
                 style={[
-                  styles.annotation,
-                  { left: scales.x(annotation.x), bottom: height - scales.y(annotation.y) },
+                  styles.plotLabel,
+                  { left: scales.x(plotLabel.x), bottom: height - scales.y(plotLabel.y) },
                 ]}
               >
-                {annotation.label}
-              </AppText>
+                {plotLabel.text}
+              </ChartLabel>
             )}
             <TouchReadout
               spokenSummary={view.spokenSummary}
@@ -72,7 +73,7 @@ export function Chart({ view, footerHeight = 0, timeAxis, renderMarks, getReadou
         </View>
         <ValueAxis ticks={valueAxis.ticks} scales={scales} />
       </View>
-      <ChartLegend view={view} />
+      <Legend entries={listLegendEntries(view, localizer)} />
     </View>
   );
 }
@@ -81,5 +82,5 @@ const styles = StyleSheet.create({
   unit: { alignSelf: 'flex-end' },
   columns: { flexDirection: 'row', gap: spacing.xs, paddingTop: spacing.xxs },
   plotColumn: { flex: 1 },
-  annotation: { position: 'absolute', paddingBottom: 2 },
+  plotLabel: { position: 'absolute', paddingBottom: 2 },
 });

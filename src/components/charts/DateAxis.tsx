@@ -3,14 +3,14 @@ import { addDays, type LocalDate } from '~/domain/time';
 import { useLayoutWidth } from '~/hooks/useLayoutWidth';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { spacing } from '~/theme/tokens';
-import { AppText } from '../primitives/AppText';
+import { ChartLabel } from './ChartLabel';
 
 interface DateAxisProps {
   firstDate: LocalDate;
   dayCount: number;
 }
 
-/** Labels the ends of a period that runs until today, and its middle when there is room. */
+/** Labels the ends of a period that runs until today, and its middle when the width allows. */
 export function DateAxis({ firstDate, dayCount }: DateAxisProps) {
   const { t, formatDate } = useLocalizer();
   const axis = useLayoutWidth();
@@ -19,17 +19,11 @@ export function DateAxis({ firstDate, dayCount }: DateAxisProps) {
 
   return (
     <View aria-hidden onLayout={axis.onLayout} style={styles.axis}>
-      <AppText variant="chartLabel" color="textMuted" onLayout={firstLabel.onLayout}>
-        {formatDate(firstDate, 'short')}
-      </AppText>
+      <ChartLabel onLayout={firstLabel.onLayout}>{formatDate(firstDate, 'short')}</ChartLabel>
       {hasMiddleLabel && (
-        <AppText variant="chartLabel" color="textMuted">
-          {formatDate(addDays(firstDate, Math.floor(dayCount / 2)), 'short')}
-        </AppText>
+        <ChartLabel>{formatDate(addDays(firstDate, Math.floor(dayCount / 2)), 'short')}</ChartLabel>
       )}
-      <AppText variant="chartLabel" color="textMuted">
-        {t('common.today')}
-      </AppText>
+      <ChartLabel>{t('common.today')}</ChartLabel>
     </View>
   );
 }

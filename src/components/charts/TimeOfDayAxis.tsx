@@ -5,7 +5,7 @@ import { useColors } from '~/hooks/useColors';
 import { useLayoutWidth } from '~/hooks/useLayoutWidth';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { spacing } from '~/theme/tokens';
-import { AppText } from '../primitives/AppText';
+import { ChartLabel } from './ChartLabel';
 import { PLOT_INSET_DP } from './plotScales';
 
 const LABEL_COUNTS = [4, 3, 2];
@@ -21,14 +21,12 @@ export function TimeOfDayAxis() {
   return (
     <View aria-hidden onLayout={axis.onLayout} style={styles.axis}>
       {range(0, MS_PER_DAY, MS_PER_DAY / labelCount).map((timeOfDayMs) => (
-        <View key={timeOfDayMs} style={[styles.interval, { minWidth: `${100 / labelCount}%` }]}>
+        <View key={timeOfDayMs} style={[styles.interval, { minWidth: axis.width / labelCount }]}>
           <View
             onLayout={timeOfDayMs === 0 ? firstLabel.onLayout : undefined}
             style={[styles.tick, { borderColor: colors.border }]}
           >
-            <AppText variant="chartLabel" color="textMuted">
-              {formatTimeOfDay(timeOfDayMs)}
-            </AppText>
+            <ChartLabel>{formatTimeOfDay(timeOfDayMs)}</ChartLabel>
           </View>
         </View>
       ))}

@@ -1,16 +1,12 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import type { Point, Readout } from '~/features/charts/model';
 import type { PlotScales } from './plotScales';
-import { ReadoutBubble } from './ReadoutBubble';
+import { ReadoutTooltip } from './ReadoutTooltip';
 
 const HIDE_DELAY_MS = 5000;
-
-interface Touch extends Point {
-  /** The page position of the plot. `locationX` is wrong once the finger has left the plot. */
-  origin: Point;
-  isReleased: boolean;
-}
+/** Less than the 8 dp after which an Android scroll view intercepts a touch. */
+const MIN_DRAG_DISTANCE_DP = 6;
 
 interface TouchReadoutProps {
   spokenSummary: string;
@@ -19,9 +15,10 @@ interface TouchReadoutProps {
   getReadout: (point: Point) => Readout | null;
 }
 
-/** Covers a plot and describes the touched position. It yields the touch to a vertical scroll. */
+/** Covers a plot and describes the touched position. A vertical drag scrolls the screen instead. */
 export function TouchReadout({ spokenSummary, scales, getReadout }: TouchReadoutProps) {
-  const [touch, setTouch] = useState<Touch | null>(null);
+  const startRef = useRef({ locationX: 0, locationY: 0, pageX: 0, pageY: 0 });
+  const [touch, setTouch] = useState<(Point & { isReleased: boolean }) | null>(null);
   const readout = touch && getReadout({ x: scales.x.invert(touch.x), y: scales.y.invert(touch.y) });
 
   useEffect(() => {
@@ -30,28 +27,53 @@ export function TouchReadout({ spokenSummary, scales, getReadout }: TouchReadout
     return () => clearTimeout(timeout);
   }, [touch]);
 
-  function startTouch({ nativeEvent }: GestureResponderEvent) {
-    const { locationX: x, locationY: y, pageX, pageY } = nativeEvent;
-    setTouch({ x, y, origin: { x: pageX - x, y: pageY - y }, isReleased: false });
+  /** Uses page positions, because `locationX` is wrong once the touch has left the plot. */
+  function getDragOffset({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): Point {
+    return { x: pageX - startRef.current.pageX, y: pageY - startRef.current.pageY };
   }
 
-  function moveTouch({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) {
-    setTouch((last) => last && { ...last, x: pageX - last.origin.x, y: pageY - last.origin.y });
+  function isHorizontalDrag(event: GestureResponderEvent): boolean {
+    const { x, y } = getDragOffset(event);
+    return Math.abs(x) > Math.max(MIN_DRAG_DISTANCE_DP, Math.abs(y));
   }
 
+  function startTouch({ nativeEvent }: GestureResponderEvent): void {
+    const { locationX, locationY, pageX, pageY } = nativeEvent;
+    startRef.current = { locationX, locationY, pageX, pageY };
+    setTouch({ x: locationX, y: locationY, isReleased: false });
+  }
+
+  function moveTouch(event: GestureResponderEvent): void {
+    const { locationX, locationY } = startRef.current;
+    const { x, y } = getDragOffset(event);
+    setTouch({ x: locationX + x, y: locationY + y, isReleased: false });
+  }
+
+  const responderProps = {
+    onResponderMove: moveTouch,
+    onResponderRelease: () => setTouch((last) => last && { ...last, isReleased: true }),
+    onResponderTerminate: () => setTouch(null),
+    style: StyleSheet.absoluteFill,
+  };
+
+  // Only a grant that returns true stops Android's scroll view from intercepting the touch, so the
+  // outer view takes over from the inner one once the drag is horizontal.
   return (
     <View
-      accessible
-      role="img"
-      aria-label={spokenSummary}
-      onStartShouldSetResponder={() => true}
-      onResponderGrant={startTouch}
-      onResponderMove={moveTouch}
-      onResponderRelease={() => setTouch((last) => last && { ...last, isReleased: true })}
-      onResponderTerminate={() => setTouch(null)}
-      style={StyleSheet.absoluteFill}
+      {...responderProps}
+      onMoveShouldSetResponder={isHorizontalDrag}
+      onResponderGrant={() => true}
     >
-      {readout && <ReadoutBubble readout={readout} scales={scales} />}
+      <View
+        {...responderProps}
+        accessible
+        role="img"
+        aria-label={spokenSummary}
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={startTouch}
+      >
+        {readout && <ReadoutTooltip readout={readout} scales={scales} />}
+      </View>
     </View>
   );
 }

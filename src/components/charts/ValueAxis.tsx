@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import type { ValueAxisView } from '~/features/charts/model';
-import { AppText } from '../primitives/AppText';
+import { ChartLabel } from './ChartLabel';
 import type { PlotScales } from './plotScales';
 
 const TICK_HEIGHT_DP = 40;
@@ -16,13 +16,12 @@ export function ValueAxis({ ticks, scales }: ValueAxisProps) {
     <View aria-hidden>
       {ticks.map(({ value, label, isThreshold }) => (
         <View key={value} style={[styles.tick, { top: scales.y(value) }]}>
-          <AppText
-            variant="chartLabel"
+          <ChartLabel
             weight={isThreshold ? 'bold' : 'regular'}
             color={isThreshold ? 'text' : 'textMuted'}
           >
             {label}
-          </AppText>
+          </ChartLabel>
         </View>
       ))}
     </View>

@@ -33,6 +33,8 @@ export function createMarkerPath(shape: MarkerShape, { x, y }: Point, size: numb
       return createRectanglePath(bounds, half);
     case 'square':
       return createRectanglePath(bounds, side / 4);
+    case 'dash':
+      return createRectanglePath({ x: x - half / 2, y: y - 0.5, width: half, height: 1 }, 0);
     case 'triangle':
       return `M${x},${y - half}L${x + half},${y + side / 2}H${x - half}Z`;
     case 'diamond':

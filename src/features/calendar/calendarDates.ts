@@ -1,7 +1,7 @@
 import { range } from 'd3-array';
 import { addDays, getDayDifference, getLocalDate, type LocalDate } from '~/domain/time';
 
-const DAYS_PER_WEEK = 7;
+export const DAYS_PER_WEEK = 7;
 export const MONTHS_PER_YEAR = 12;
 
 /** The most weeks that a month touches. Every grid has this many, so that the sheet never jumps. */
@@ -12,11 +12,11 @@ export interface DateRange {
   lastDate: LocalDate;
 }
 
-/** Returns the seven days around `date`, in weeks counted back from `todayDate`. */
-export function getWeekRange(date: LocalDate, todayDate: LocalDate): DateRange {
-  const weeksAgo = Math.floor(getDayDifference(date, todayDate) / DAYS_PER_WEEK);
-  const lastDate = addDays(todayDate, -weeksAgo * DAYS_PER_WEEK);
-  return { firstDate: addDays(lastDate, 1 - DAYS_PER_WEEK), lastDate };
+/** Returns the `dayCount` days around `date`, in pages counted back from `todayDate`. */
+export function getPageRange(date: LocalDate, todayDate: LocalDate, dayCount: number): DateRange {
+  const pageIndex = Math.floor(getDayDifference(date, todayDate) / dayCount);
+  const lastDate = addDays(todayDate, -pageIndex * dayCount);
+  return { firstDate: addDays(lastDate, 1 - dayCount), lastDate };
 }
 
 /** Returns the first day of the month that is `monthOffset` months after the month of `date`. */

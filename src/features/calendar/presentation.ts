@@ -2,11 +2,27 @@ import { getOverBudgetMin } from '~/domain/monitor/budget';
 import type { DailySummary } from '~/domain/records';
 import { getDayDifference, type LocalDate } from '~/domain/time';
 import type { Localizer } from '~/i18n/localizer';
+import type { LegendEntry } from '../charts/model';
+import { CRASH_MARK } from '../trends/crashDays';
 
 const MAX_DAYS_WITHOUT_YEAR = 180;
 
-export const DAY_STATUSES = ['within', 'over', 'unmonitored'] as const;
+const DAY_STATUSES = ['within', 'over', 'unmonitored'] as const;
 export type DayStatus = (typeof DAY_STATUSES)[number];
+
+export const DAY_STATUS_MARKS: Record<DayStatus, Omit<LegendEntry, 'label'>> = {
+  within: { symbol: 'circle', color: 'accent' },
+  over: { symbol: 'triangle', color: 'alert' },
+  unmonitored: { symbol: 'dash', color: 'textMuted' },
+};
+
+export function listCalendarLegendEntries({ t }: Localizer): LegendEntry[] {
+  const statusEntries = DAY_STATUSES.map((status) => ({
+    label: t(`log.calendar.status.${status}`),
+    ...DAY_STATUS_MARKS[status],
+  }));
+  return [...statusEntries, { label: t('annotations.crashDay'), ...CRASH_MARK }];
+}
 
 export function getDayStatus(summary: DailySummary | null): DayStatus {
   if (summary === null || summary.minutesMonitored === 0) return 'unmonitored';

@@ -24,7 +24,7 @@ export interface ValueAxisView {
   symlogConstant?: number;
 }
 
-export type MarkerShape = 'circle' | 'triangle' | 'diamond' | 'square';
+export type MarkerShape = 'circle' | 'triangle' | 'diamond' | 'square' | 'dash';
 
 export interface LegendEntry {
   label: string;
@@ -40,7 +40,7 @@ export interface ChartView {
   gaps: readonly Range[];
   legend: readonly LegendEntry[];
   /** A label inside the plot. The point is its bottom left corner. */
-  annotation?: Point & { label: string };
+  plotLabel?: Point & { text: string };
   spokenSummary: string;
 }
 

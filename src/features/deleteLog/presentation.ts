@@ -4,7 +4,7 @@ import type { LocalDate } from '~/domain/time';
 import type { Localizer } from '~/i18n/localizer';
 import type { IconName } from '~/theme/icons';
 
-interface DeleteNote {
+interface DeleteWarning {
   icon: IconName;
   text: string;
 }
@@ -15,21 +15,21 @@ interface WatchDeleteState {
 }
 
 /** Returns what the user should know before deleting `scope`. */
-export function listDeleteNotes(
+export function listDeleteWarnings(
   scope: LogScope,
   todayDate: LocalDate,
   { adaptiveLimit, limitBpm }: Settings,
   { t }: Localizer,
-): DeleteNote[] {
-  const notes: DeleteNote[] = [];
+): DeleteWarning[] {
+  const warnings: DeleteWarning[] = [];
   if (scope.type === 'all' || scope.date === todayDate) {
-    notes.push({ icon: 'hourglass-outline', text: t('log.delete.notes.budget') });
+    warnings.push({ icon: 'hourglass-outline', text: t('log.delete.warnings.budget') });
   }
   if (adaptiveLimit) {
-    notes.push({ icon: 'pulse', text: t('log.delete.notes.adaptiveLimit', { limitBpm }) });
+    warnings.push({ icon: 'pulse', text: t('log.delete.warnings.adaptiveLimit', { limitBpm }) });
   }
-  notes.push({ icon: 'heart-outline', text: t('log.delete.notes.healthConnect') });
-  return notes;
+  warnings.push({ icon: 'heart-outline', text: t('log.delete.warnings.healthConnect') });
+  return warnings;
 }
 
 export function presentDeleteResult(

@@ -102,7 +102,7 @@ export function presentDayGraph(source: DayGraphSource, localizer: Localizer): D
       symbol: shape,
       color,
     })),
-    annotation: { ...findLimitLabelPoint(source, limits), label: t('chart.day.limit') },
+    plotLabel: { ...findLimitLabelPoint(source, limits), text: t('chart.day.limit') },
     spokenSummary: formatSpokenSummary(source, bpmRange, localizer),
     ...splitBarsAtLimit(buckets),
     limits,

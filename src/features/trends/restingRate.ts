@@ -1,4 +1,4 @@
-import { median, ticks } from 'd3-array';
+import { median, nice, ticks } from 'd3-array';
 import type { Range } from '~/domain/range';
 import { addDays } from '~/domain/time';
 import type { Localizer } from '~/i18n/localizer';
@@ -7,7 +7,7 @@ import { findGaps, getSlotCenter, getSlotIndex } from '../charts/slots';
 import type { Period } from './period';
 
 /** Keeps a change of one beat from filling the plot. */
-const AXIS_PADDING_BPM = 5;
+const AXIS_PADDING_BPM = 4;
 const TARGET_TICK_COUNT = 3;
 
 interface RestingRateView extends ChartView {
@@ -19,10 +19,10 @@ interface RestingRateView extends ChartView {
 }
 
 function createValueAxis({ min, max }: Range, { t }: Localizer): ValueAxisView {
-  const range = { min: min - AXIS_PADDING_BPM, max: max + AXIS_PADDING_BPM };
-  const values = ticks(range.min, range.max, TARGET_TICK_COUNT);
+  const [start, end] = nice(min - AXIS_PADDING_BPM, max + AXIS_PADDING_BPM, TARGET_TICK_COUNT);
+  const values = ticks(start, end, TARGET_TICK_COUNT);
   return {
-    range,
+    range: { min: start, max: end },
     ticks: values.map((value) => ({ value, label: String(value) })),
     unit: t('common.bpm'),
   };

@@ -9,6 +9,7 @@ export const annotations = {
     other: 'Other',
   },
   noTag: 'No tag',
+  addTag: 'Tag this episode',
   addTagHint: 'Tags the episode at {{time}}',
   removeTagHint: 'Removes the tag from the episode at {{time}}',
   showTagsHint: 'Shows or hides its tags',

@@ -44,11 +44,11 @@ export const log = {
   delete: {
     title: 'Delete log',
     scopeLabel: 'What to delete',
-    body: 'This removes readings and events from your phone and your watch, along with your tags, crash days and notes. It can’t be undone.',
-    notes: {
+    body: 'This removes readings, events, tags, crash days and notes from your phone and watch. It can’t be undone.',
+    warnings: {
       budget: 'Today’s budget starts again.',
       adaptiveLimit: 'Your limit may go back to the fixed {{limitBpm}} bpm for a while.',
-      healthConnect: 'Health Connect keeps any copies it has.',
+      healthConnect: 'Health Connect keeps its copies.',
     },
     confirm: { day: 'Delete this day', all: 'Delete everything' },
     keep: 'Keep my log',

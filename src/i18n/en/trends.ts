@@ -47,7 +47,7 @@ export const trends = {
     title: 'Resting rate',
     keyFigure_one: '{{bpm}} bpm on one day',
     keyFigure_other: '{{bpm}} bpm median',
-    explanation: 'From 3 days of calm readings',
+    explanation: 'Each point covers the 3 days before',
     tooFewReadings: 'Too few calm readings',
     summary_one: 'Resting rate chart. One day, at {{latestBpm}} bpm.',
     summary_other: 'Resting rate chart. From {{min}} to {{max}} bpm, most recently {{latestBpm}}.',

@@ -1,14 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { DayButton } from '~/components/calendar/DayButton';
 import { WeekdayLabel } from '~/components/calendar/WeekdayLabel';
+import { Legend } from '~/components/charts/Legend';
 import type { LocalDate } from '~/domain/time';
 import { getMonthRange, listGridWeeks } from '~/features/calendar/calendarDates';
+import { listCalendarLegendEntries } from '~/features/calendar/presentation';
 import { useDayStatuses } from '~/features/calendar/useDayStatuses';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { usePhoneRuntime, usePhoneState } from '~/state/phoneContext';
 import { useAnnotations } from '~/state/useAnnotations';
 import { MIN_TOUCH_TARGET_DP, spacing } from '~/theme/tokens';
-import { StatusLegend } from './StatusLegend';
 
 interface DayGridProps {
   monthStart: LocalDate;
@@ -17,7 +18,7 @@ interface DayGridProps {
 }
 
 export function DayGrid({ monthStart, selectedDate, onSelect }: DayGridProps) {
-  const { formatDate } = useLocalizer();
+  const localizer = useLocalizer();
   const { localeSource } = usePhoneRuntime().services;
   const todayDate = usePhoneState((state) => state.today.date);
   const month = getMonthRange(monthStart);
@@ -46,8 +47,8 @@ export function DayGrid({ monthStart, selectedDate, onSelect }: DayGridProps) {
   }
 
   return (
-    <View role="radiogroup" aria-label={formatDate(monthStart, 'month')} style={styles.grid}>
-      <View aria-hidden style={styles.weekdays}>
+    <View role="radiogroup" aria-label={localizer.formatDate(monthStart, 'month')}>
+      <View aria-hidden style={[styles.row, styles.weekdays]}>
         {weeks[0]?.map((date) => (
           <View key={date} style={styles.cell}>
             <WeekdayLabel date={date} />
@@ -55,18 +56,19 @@ export function DayGrid({ monthStart, selectedDate, onSelect }: DayGridProps) {
         ))}
       </View>
       {weeks.map((dates) => (
-        <View key={dates[0]} style={styles.week}>
+        <View key={dates[0]} style={[styles.row, styles.week]}>
           {dates.map(renderDay)}
         </View>
       ))}
-      <StatusLegend />
+      <Legend entries={listCalendarLegendEntries(localizer)} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { marginHorizontal: -spacing.xs },
-  weekdays: { flexDirection: 'row', paddingBottom: spacing.xs },
-  week: { flexDirection: 'row', minHeight: MIN_TOUCH_TARGET_DP },
+  // A row extends into the padding of the sheet, which keeps a day 44 dp wide at 320 dp.
+  row: { flexDirection: 'row', marginHorizontal: -spacing.md },
+  weekdays: { paddingBottom: spacing.xs },
+  week: { minHeight: MIN_TOUCH_TARGET_DP },
   cell: { flex: 1, alignItems: 'center' },
 });

@@ -2,16 +2,16 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '~/components/cards/Banner';
 import { Button } from '~/components/controls/Button';
-import { LogScopePicker } from '~/components/events/LogScopePicker';
 import { AppText } from '~/components/primitives/AppText';
+import { LogScopePicker } from '~/components/sheets/LogScopePicker';
 import type { LogScope } from '~/domain/records';
 import type { LocalDate } from '~/domain/time';
-import { listDeleteNotes } from '~/features/deleteLog/presentation';
+import { listDeleteWarnings } from '~/features/deleteLog/presentation';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { usePhoneRuntime, usePhoneState } from '~/state/phoneContext';
 import { useLogDates } from '~/state/useLogHistory';
 import { spacing } from '~/theme/tokens';
-import { NoteRow } from './NoteRow';
+import { WarningRow } from './WarningRow';
 
 interface DeleteConfirmationProps {
   date: LocalDate;
@@ -46,9 +46,9 @@ export function DeleteConfirmation({ date, onDeleted, onClose }: DeleteConfirmat
         scope={scope}
         onChange={setScope}
       />
-      <View style={styles.notes}>
-        {listDeleteNotes(scope, todayDate, settings, localizer).map((note) => (
-          <NoteRow key={note.icon} {...note} />
+      <View style={styles.warnings}>
+        {listDeleteWarnings(scope, todayDate, settings, localizer).map((warning) => (
+          <WarningRow key={warning.icon} {...warning} />
         ))}
       </View>
       {hasFailed && (
@@ -69,5 +69,5 @@ export function DeleteConfirmation({ date, onDeleted, onClose }: DeleteConfirmat
 }
 
 const styles = StyleSheet.create({
-  notes: { gap: spacing.xs, padding: spacing.xxs },
+  warnings: { gap: spacing.xs, padding: spacing.xxs },
 });

@@ -1,6 +1,5 @@
-import { View } from 'react-native';
-import { EmptyState } from '~/components/cards/EmptyState';
 import { Button } from '~/components/controls/Button';
+import { OutcomeMessage } from '~/components/sheets/OutcomeMessage';
 import type { LogScope } from '~/domain/records';
 import { presentDeleteResult } from '~/features/deleteLog/presentation';
 import { useLocalizer } from '~/hooks/useLocalizer';
@@ -14,9 +13,7 @@ export function DeleteResult({ scope, onClose }: { scope: LogScope; onClose: () 
 
   return (
     <>
-      <View aria-live="polite">
-        <EmptyState {...result} tone="accent" />
-      </View>
+      <OutcomeMessage {...result} />
       <Button label={localizer.t('common.done')} onPress={onClose} />
     </>
   );

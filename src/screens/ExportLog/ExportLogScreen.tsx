@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { ActionMessage } from '~/components/controls/ActionMessage';
 import { Button } from '~/components/controls/Button';
-import { LogScopePicker } from '~/components/events/LogScopePicker';
 import { Sheet } from '~/components/layout/Sheet';
 import { AppText } from '~/components/primitives/AppText';
+import { ExportFailureBanner } from '~/components/sheets/ExportFailureBanner';
+import { ExportResult } from '~/components/sheets/ExportResult';
+import { LogScopePicker } from '~/components/sheets/LogScopePicker';
 import { isDateInScope } from '~/domain/logScope';
 import type { LogScope } from '~/domain/records';
 import type { LocalDate } from '~/domain/time';
@@ -14,9 +16,7 @@ import type { RootScreenProps } from '~/navigation/routes';
 import type { ExportFormat } from '~/services/export/exportFormats';
 import { usePhoneRuntime } from '~/state/phoneContext';
 import { useLogDates } from '~/state/useLogHistory';
-import { ExportFailureBanner } from './ExportFailureBanner';
 import { ExportProgress } from './ExportProgress';
-import { ExportResult } from './ExportResult';
 import { FormatPicker } from './FormatPicker';
 
 export function ExportLogScreen({ route, navigation }: RootScreenProps<'ExportLog'>) {

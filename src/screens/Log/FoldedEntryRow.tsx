@@ -37,5 +37,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderTopWidth: 1,
   },
-  detail: { flexGrow: 1, flexShrink: 1 },
+  detail: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '~/components/controls/IconButton';
+import { MAX_TITLE_SCALE } from '~/components/layout/ScreenHeader';
 import { AppText } from '~/components/primitives/AppText';
 import { Icon } from '~/components/primitives/Icon';
 import { Touchable } from '~/components/primitives/Touchable';
@@ -29,7 +30,7 @@ export function LogHeader({ date, canExport, onOpenCalendar, onExport, onDelete 
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
-        <AppText variant="title" role="heading">
+        <AppText variant="title" role="heading" maxFontSizeMultiplier={MAX_TITLE_SCALE}>
           {t('log.title')}
         </AppText>
         <Touchable

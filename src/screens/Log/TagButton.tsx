@@ -38,7 +38,7 @@ export function TagButton({ tag, hint, isSelected, onPress }: TagButtonProps) {
         </View>
       ) : (
         <View style={styles.option}>
-          <Icon name={TAG_ICONS[tag]} size={18} color="textMuted" />
+          <Icon name={TAG_ICONS[tag]} size={18} color="accent" />
           <AppText variant="chartLabel" color="textMuted">
             {label}
           </AppText>

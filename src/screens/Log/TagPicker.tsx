@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ActionMessage } from '~/components/controls/ActionMessage';
+import { AppText } from '~/components/primitives/AppText';
 import { EPISODE_TAGS, type EpisodeTag } from '~/domain/annotations';
 import type { RecoveryEpisode } from '~/domain/records';
 import { getEpisodeStartTime } from '~/features/log/episodeTimes';
@@ -19,7 +20,7 @@ interface TagPickerProps {
 export function TagPicker({ episode, selectedTag, onToggle }: TagPickerProps) {
   const { t, formatTime } = useLocalizer();
   const [hasFailed, setHasFailed] = useState(false);
-  const scroller = useRef<ScrollView>(null);
+  const scrollViewRef = useRef<ScrollView>(null);
   const tags = selectedTag ? [selectedTag] : EPISODE_TAGS;
   const time = formatTime(getEpisodeStartTime(episode));
   const hint = t(selectedTag ? 'annotations.removeTagHint' : 'annotations.addTagHint', { time });
@@ -27,15 +28,26 @@ export function TagPicker({ episode, selectedTag, onToggle }: TagPickerProps) {
   function toggleTag(tag: EpisodeTag): void {
     setHasFailed(!onToggle(tag));
     // The chosen tag moves to the start of the line.
-    scroller.current?.scrollTo({ x: 0, animated: false });
+    scrollViewRef.current?.scrollTo({ x: 0, animated: false });
   }
 
   return (
     <>
+      {selectedTag === null && (
+        <AppText
+          aria-hidden
+          variant="caption"
+          weight="semibold"
+          color="textMuted"
+          style={styles.caption}
+        >
+          {t('annotations.addTag')}
+        </AppText>
+      )}
       <ScrollView
-        ref={scroller}
+        ref={scrollViewRef}
         horizontal
-        style={styles.scroller}
+        style={styles.scrollView}
         contentContainerStyle={styles.tags}
       >
         {tags.map((tag) => (
@@ -58,8 +70,9 @@ export function TagPicker({ episode, selectedTag, onToggle }: TagPickerProps) {
 }
 
 const styles = StyleSheet.create({
+  caption: { paddingTop: spacing.xs },
   // It reaches the edges of the card, where all seven tags fit on most phones.
-  scroller: { marginHorizontal: -spacing.md },
+  scrollView: { marginHorizontal: -spacing.md },
   tags: { flexGrow: 1, justifyContent: 'space-between', padding: spacing.xxs },
   failure: { paddingBottom: spacing.sm },
 });

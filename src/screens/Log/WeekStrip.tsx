@@ -2,27 +2,37 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DayButton } from '~/components/calendar/DayButton';
 import { listDatesBetween, type LocalDate } from '~/domain/time';
-import { getWeekRange } from '~/features/calendar/calendarDates';
+import { DAYS_PER_WEEK, getPageRange } from '~/features/calendar/calendarDates';
 import { useDayStatuses } from '~/features/calendar/useDayStatuses';
+import { useLayoutWidth } from '~/hooks/useLayoutWidth';
 import { usePhoneState } from '~/state/phoneContext';
 import { useAnnotations } from '~/state/useAnnotations';
-import { spacing } from '~/theme/tokens';
+import { MIN_TOUCH_TARGET_DP, spacing } from '~/theme/tokens';
 
 interface WeekStripProps {
   selectedDate: LocalDate;
   onSelect: (date: LocalDate) => void;
 }
 
+/** Seven days, or as many full-size touch targets as fit a narrow screen. */
 export function WeekStrip({ selectedDate, onSelect }: WeekStripProps) {
   const { t } = useTranslation();
   const todayDate = usePhoneState((state) => state.today.date);
-  const week = getWeekRange(selectedDate, todayDate);
+  const { width, onLayout } = useLayoutWidth();
+  const fittingDayCount = Math.floor(Math.round(width) / MIN_TOUCH_TARGET_DP);
+  const dayCount = fittingDayCount > 0 ? Math.min(fittingDayCount, DAYS_PER_WEEK) : DAYS_PER_WEEK;
+  const page = getPageRange(selectedDate, todayDate, dayCount);
   const annotations = useAnnotations();
-  const getStatus = useDayStatuses(week);
+  const getStatus = useDayStatuses(page);
 
   return (
-    <View role="radiogroup" aria-label={t('log.chooseDate')} style={styles.strip}>
-      {listDatesBetween(week.firstDate, week.lastDate).map((date) => (
+    <View
+      role="radiogroup"
+      aria-label={t('log.chooseDate')}
+      onLayout={onLayout}
+      style={styles.strip}
+    >
+      {listDatesBetween(page.firstDate, page.lastDate).map((date) => (
         <DayButton
           key={date}
           date={date}

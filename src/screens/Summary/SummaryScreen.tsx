@@ -2,19 +2,19 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { Card } from '~/components/cards/Card';
 import { StatRow } from '~/components/cards/StatRow';
+import { PeriodPicker } from '~/components/charts/PeriodPicker';
 import { ActionMessage } from '~/components/controls/ActionMessage';
 import { Button } from '~/components/controls/Button';
 import { Sheet } from '~/components/layout/Sheet';
 import { AppText } from '~/components/primitives/AppText';
+import { ExportFailureBanner } from '~/components/sheets/ExportFailureBanner';
+import { ExportResult } from '~/components/sheets/ExportResult';
 import { renderSummaryPage } from '~/components/summaryPage/renderSummaryPage';
 import { presentSummaryContents } from '~/features/summary/keyFacts';
 import { usePeriod } from '~/features/trends/usePeriod';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import type { RootScreenProps } from '~/navigation/routes';
 import { usePhoneRuntime } from '~/state/phoneContext';
-import { ExportFailureBanner } from '../ExportLog/ExportFailureBanner';
-import { ExportResult } from '../ExportLog/ExportResult';
-import { PeriodPicker } from '../Trends/PeriodPicker';
 
 export function SummaryScreen({ route, navigation }: RootScreenProps<'Summary'>) {
   const localizer = useLocalizer();

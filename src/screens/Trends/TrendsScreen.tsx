@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { PeriodPicker } from '~/components/charts/PeriodPicker';
 import { ScreenHeader } from '~/components/layout/ScreenHeader';
 import { ScrollScreen } from '~/components/layout/ScrollScreen';
 import { LinkRow } from '~/components/lists/LinkRow';
@@ -7,7 +8,6 @@ import type { PeriodDayCount } from '~/features/trends/period';
 import { usePeriod } from '~/features/trends/usePeriod';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import type { TabScreenProps } from '~/navigation/routes';
-import { PeriodPicker } from './PeriodPicker';
 import { RecoveryCard } from './RecoveryCard';
 import { RestingRateCard } from './RestingRateCard';
 import { TagTotalsCard } from './TagTotalsCard';
@@ -30,8 +30,8 @@ export function TrendsScreen({ navigation }: TabScreenProps<'Trends'>) {
       <PeriodPicker dayCount={dayCount} onChange={setDayCount} />
       <RecoveryCard period={period} />
       <TimeAboveCard period={period} />
-      <TagTotalsCard period={period} />
       <RestingRateCard period={period} />
+      <TagTotalsCard period={period} />
       <ListGroup>
         <LinkRow
           icon="document-text-outline"

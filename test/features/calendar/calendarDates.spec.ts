@@ -1,18 +1,18 @@
 import {
   getMonthRange,
   getMonthStart,
-  getWeekRange,
+  getPageRange,
   listGridWeeks,
   listMonthStarts,
 } from '~/features/calendar/calendarDates';
 
-describe('getWeekRange', () => {
+describe('getPageRange', () => {
   it.each([
     ['2027-01-09', '2027-01-03', '2027-01-09'],
     ['2027-01-03', '2027-01-03', '2027-01-09'],
     ['2027-01-02', '2026-12-27', '2027-01-02'],
-  ])('puts %s in the week from %s to %s', (date, firstDate, lastDate) => {
-    expect(getWeekRange(date, '2027-01-09')).toEqual({ firstDate, lastDate });
+  ])('puts %s in the page of 7 days from %s to %s', (date, firstDate, lastDate) => {
+    expect(getPageRange(date, '2027-01-09', 7)).toEqual({ firstDate, lastDate });
   });
 });
 

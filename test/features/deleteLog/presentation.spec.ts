@@ -1,31 +1,31 @@
 import type { LogScope } from '~/domain/records';
 import { DEFAULT_SETTINGS } from '~/domain/settings';
-import { listDeleteNotes, presentDeleteResult } from '~/features/deleteLog/presentation';
+import { listDeleteWarnings, presentDeleteResult } from '~/features/deleteLog/presentation';
 import { createTestLocalizer } from '../../support/createTestLocalizer';
 
 const localizer = createTestLocalizer();
 const YESTERDAY: LogScope = { type: 'day', date: '2027-01-08' };
 
-function listNoteTexts(scope: LogScope, settings = DEFAULT_SETTINGS): string[] {
-  return listDeleteNotes(scope, '2027-01-09', settings, localizer).map(({ text }) => text);
+function listWarningTexts(scope: LogScope, settings = DEFAULT_SETTINGS): string[] {
+  return listDeleteWarnings(scope, '2027-01-09', settings, localizer).map(({ text }) => text);
 }
 
-describe('listDeleteNotes', () => {
+describe('listDeleteWarnings', () => {
   it('mentions only Health Connect for a past day', () => {
-    expect(listNoteTexts(YESTERDAY)).toEqual(['Health Connect keeps any copies it has.']);
+    expect(listWarningTexts(YESTERDAY)).toEqual(['Health Connect keeps its copies.']);
   });
 
   it.each<LogScope>([{ type: 'all' }, { type: 'day', date: '2027-01-09' }])(
     'says that the budget restarts for %j',
     (scope) => {
-      expect(listNoteTexts(scope)).toContain('Today’s budget starts again.');
+      expect(listWarningTexts(scope)).toContain('Today’s budget starts again.');
     },
   );
 
   it('names the fixed limit when the adaptive limit is on', () => {
     const settings = { ...DEFAULT_SETTINGS, adaptiveLimit: true, limitBpm: 95 };
 
-    expect(listNoteTexts(YESTERDAY, settings)).toContain(
+    expect(listWarningTexts(YESTERDAY, settings)).toContain(
       'Your limit may go back to the fixed 95 bpm for a while.',
     );
   });

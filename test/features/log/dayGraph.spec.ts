@@ -81,7 +81,7 @@ describe('presentDayGraph', () => {
   it('moves the limit label past a bar that would cross it', () => {
     const view = presentDayGraph(createSource({ 3: { maxBpm: 120 } }), localizer);
 
-    expect(view.annotation).toEqual({ x: 4, y: 100, label: 'Limit' });
+    expect(view.plotLabel).toEqual({ x: 4, y: 100, text: 'Limit' });
   });
 
   it('gives each type of marker its own shape', () => {

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MIN } from '~/domain/time';
 import type { Simulation } from '../../../dev/simulation';
 import { createTestPair } from '../../support/createTestPair';
@@ -77,6 +77,20 @@ describe('the week strip', () => {
     await renderPhone(createPairWithPastDay(1, budgetMin).phone, { tab: 'Log' });
 
     expect(screen.getByRole('radio', { name })).toBeOnTheScreen();
+  });
+
+  it.each([
+    [296, 6],
+    [336, 7],
+    [560, 7],
+  ])('fills %d dp with %d days', async (width, expectedCount) => {
+    await renderPhone(createTestPair().phone, { tab: 'Log' });
+
+    fireEvent(screen.getByLabelText('Choose a date'), 'layout', {
+      nativeEvent: { layout: { width } },
+    });
+
+    expect(screen.getAllByRole('radio')).toHaveLength(expectedCount);
   });
 
   it('opens the pressed day', async () => {

@@ -5,7 +5,7 @@ import type { IconName } from '~/theme/icons';
 import { spacing } from '~/theme/tokens';
 
 /** One consequence of the deletion, to be read before confirming it. */
-export function NoteRow({ icon, text }: { icon: IconName; text: string }) {
+export function WarningRow({ icon, text }: { icon: IconName; text: string }) {
   return (
     <View style={styles.row}>
       <Icon name={icon} size={18} color="textMuted" />

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { SegmentedControl } from '~/components/controls/SegmentedControl';
 import { PERIOD_DAY_COUNTS, type PeriodDayCount } from '~/features/trends/period';
+import { SegmentedControl } from '../controls/SegmentedControl';
 
 interface PeriodPickerProps {
   dayCount: PeriodDayCount;

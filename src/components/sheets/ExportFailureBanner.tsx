@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Banner } from '~/components/cards/Banner';
+import { Banner } from '../cards/Banner';
 
 export function ExportFailureBanner({ step }: { step: 'write' | 'share' }) {
   const { t } = useTranslation();

@@ -10,13 +10,13 @@ const POINT_SIZE_DP = 12;
 /** The delay keeps the readout invisible during a touch that turns out to be a scroll. */
 const ENTERING = FadeIn.delay(durationsMs.short).duration(durationsMs.short);
 
-interface ReadoutBubbleProps {
+interface ReadoutTooltipProps {
   readout: Readout;
   scales: PlotScales;
 }
 
 /** A cursor line with its text above the plot, where the finger does not cover it. */
-export function ReadoutBubble({ readout, scales }: ReadoutBubbleProps) {
+export function ReadoutTooltip({ readout, scales }: ReadoutTooltipProps) {
   const colors = useColors();
   const left = scales.x(readout.x);
   const pointColors = { backgroundColor: colors.surface, borderColor: colors.text };
@@ -29,7 +29,7 @@ export function ReadoutBubble({ readout, scales }: ReadoutBubbleProps) {
       )}
       <View style={styles.track}>
         <View style={{ flexGrow: left }} />
-        <View style={[styles.bubble, { backgroundColor: colors.text }]}>
+        <View style={[styles.tooltip, { backgroundColor: colors.text }]}>
           <AppText weight="semibold" color="surface">
             {readout.value}
           </AppText>
@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: radii.round,
   },
-  // The two spacers share the free width, so the bubble follows the cursor and stays on screen.
+  // The two spacers share the free width, so the tooltip follows the cursor and stays on screen.
   track: {
     position: 'absolute',
     bottom: '100%',
@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     right: -spacing.xs,
     flexDirection: 'row',
   },
-  bubble: {
+  tooltip: {
     flexShrink: 1,
     gap: 2,
     paddingHorizontal: spacing.sm,

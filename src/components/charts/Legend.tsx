@@ -1,13 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { listLegendEntries } from '~/features/charts/legend';
-import type { ChartView } from '~/features/charts/model';
-import { useLocalizer } from '~/hooks/useLocalizer';
+import type { LegendEntry } from '~/features/charts/model';
 import { spacing } from '~/theme/tokens';
 import { AppText } from '../primitives/AppText';
 import { LegendSymbol } from './LegendSymbol';
 
-export function ChartLegend({ view }: { view: ChartView }) {
-  const entries = listLegendEntries(view, useLocalizer());
+/** Screen readers skip it, because the labels of charts and days already state their meaning. */
+export function Legend({ entries }: { entries: readonly LegendEntry[] }) {
   if (entries.length === 0) return null;
 
   return (

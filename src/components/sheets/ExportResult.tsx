@@ -1,9 +1,8 @@
-import { View } from 'react-native';
-import { EmptyState } from '~/components/cards/EmptyState';
-import { Button } from '~/components/controls/Button';
 import { formatFileSize } from '~/features/exportLog/presentation';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import type { ExportedFile } from '~/state/createLogExport';
+import { Button } from '../controls/Button';
+import { OutcomeMessage } from './OutcomeMessage';
 
 interface ExportResultProps {
   file: ExportedFile;
@@ -19,14 +18,11 @@ export function ExportResult({ file, isSharing, onShare, onClose }: ExportResult
   const size = formatFileSize(file.byteCount, localizer);
   return (
     <>
-      <View aria-live="polite">
-        <EmptyState
-          icon="document-text-outline"
-          tone="accent"
-          title={t('exportLog.ready')}
-          body={t('exportLog.fileDetail', { fileName: file.fileName, size })}
-        />
-      </View>
+      <OutcomeMessage
+        icon="document-text-outline"
+        title={t('exportLog.ready')}
+        body={t('exportLog.fileDetail', { fileName: file.fileName, size })}
+      />
       <Button
         variant="secondary"
         icon="share-outline"
