@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 import { addReadingToBuckets } from '~/domain/dayLog';
 import type { MonitorResult } from '~/domain/monitor/advanceMonitor';
-import type { EngineState } from '~/domain/monitor/engineState';
+import { isAlertActive, type EngineState } from '~/domain/monitor/engineState';
 import { MS_PER_SEC } from '~/domain/time';
 import type { WatchEndpoint } from '~/services/sync/watchEndpoint';
 import type { WatchState } from './watchRuntime';
@@ -17,6 +17,7 @@ function hasVisibleChange(
     records.events.length > 0 ||
     records.episodes.length > 0 ||
     closedSummary !== null ||
+    isAlertActive(state) !== isAlertActive(previous) ||
     state.alert.phase !== previous.alert.phase ||
     state.summary.limitBpm !== previous.summary.limitBpm ||
     state.summary.budgetMin !== previous.summary.budgetMin ||
