@@ -64,6 +64,11 @@ export function createLogReader(
         if (chunk.readings !== '') yield listReadings(chunk);
       }
     },
+    *iterateRecords(date) {
+      for (const { chunk } of chunkStore.iterateDay(date)) {
+        yield [...listReadings(chunk), ...chunk.events];
+      }
+    },
     getEndCursor: index.getCursor,
     loadReadingsAfter(startCursor, maxCount) {
       const cursor = { ...startCursor };

@@ -1,5 +1,5 @@
 import type { DayLog, DayOverview } from '~/domain/dayLog';
-import type { Reading, Stored } from '~/domain/records';
+import type { MonitorEvent, Reading, Stored } from '~/domain/records';
 import type { LocalDate } from '~/domain/time';
 
 /** A position in the log: the last sequence number consumed, by the install id of each watch. */
@@ -16,6 +16,8 @@ export interface LogReader {
   listDates: () => LocalDate[];
   /** Yields the readings of `date` in small chunks, in the order in which they were made. */
   iterateReadings: (date: LocalDate) => Iterable<Reading[]>;
+  /** Like `iterateReadings`, with the events among the readings. */
+  iterateRecords: (date: LocalDate) => Iterable<(Reading | MonitorEvent)[]>;
   /** Returns the position after the last stored record. */
   getEndCursor: () => LogCursor;
   /** Returns the next readings of one watch, at most `maxCount`, and the position after them. */
