@@ -12,7 +12,7 @@ const FIELDS = {
   effectiveLimit: { start: 6, length: 2 },
   flags: { start: 8, length: 1 },
 };
-type FieldName = keyof typeof FIELDS;
+type Field = (typeof FIELDS)[keyof typeof FIELDS];
 
 export const PACKED_READING_LENGTH = 9;
 
@@ -26,13 +26,13 @@ export const packedReadingsSchema = z
   .regex(/^[0-9a-z]*$/)
   .refine((packed) => packed.length % PACKED_READING_LENGTH === 0);
 
-function packField(name: FieldName, value: number): string {
-  return Math.round(value).toString(RADIX).padStart(FIELDS[name].length, '0');
+function packField({ length }: Field, value: number): string {
+  return Math.round(value).toString(RADIX).padStart(length, '0');
 }
 
-function unpackField(packed: string, readingIndex: number, name: FieldName): number {
-  const start = readingIndex * PACKED_READING_LENGTH + FIELDS[name].start;
-  return parseInt(packed.slice(start, start + FIELDS[name].length), RADIX);
+function unpackField(packed: string, readingStart: number, field: Field): number {
+  const start = readingStart + field.start;
+  return parseInt(packed.slice(start, start + field.length), RADIX);
 }
 
 /** Returns whether the time of `reading` can be expressed as an offset from `base`. */
@@ -47,24 +47,26 @@ export function packReading(reading: Reading, base: ZonedTime): string {
     (reading.activityActive ? ACTIVITY_FLAG : 0) |
     (ACCURACIES.indexOf(reading.accuracy) << ACCURACY_SHIFT);
   return (
-    packField('offsetMs', reading.ts - base.ts) +
-    packField('bpm', reading.bpm) +
-    packField('effectiveLimit', reading.effectiveLimit) +
-    packField('flags', flags)
+    packField(FIELDS.offsetMs, reading.ts - base.ts) +
+    packField(FIELDS.bpm, reading.bpm) +
+    packField(FIELDS.effectiveLimit, reading.effectiveLimit) +
+    packField(FIELDS.flags, flags)
   );
 }
 
 export function unpackReadings(packed: string, base: ZonedTime): Reading[] {
-  return Array.from({ length: packed.length / PACKED_READING_LENGTH }, (_, index) => {
-    const flags = unpackField(packed, index, 'flags');
-    return {
-      ts: base.ts + unpackField(packed, index, 'offsetMs'),
+  const readings: Reading[] = [];
+  for (let start = 0; start < packed.length; start += PACKED_READING_LENGTH) {
+    const flags = unpackField(packed, start, FIELDS.flags);
+    readings.push({
+      ts: base.ts + unpackField(packed, start, FIELDS.offsetMs),
       utcOffsetMin: base.utcOffsetMin,
-      bpm: unpackField(packed, index, 'bpm'),
+      bpm: unpackField(packed, start, FIELDS.bpm),
       accuracy: ACCURACIES[flags >> ACCURACY_SHIFT] ?? 'low',
       continuous: (flags & CONTINUOUS_FLAG) !== 0,
       activityActive: (flags & ACTIVITY_FLAG) !== 0,
-      effectiveLimit: unpackField(packed, index, 'effectiveLimit'),
-    };
-  });
+      effectiveLimit: unpackField(packed, start, FIELDS.effectiveLimit),
+    });
+  }
+  return readings;
 }

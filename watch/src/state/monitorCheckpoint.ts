@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { shallow } from 'zustand/vanilla/shallow';
 import type { MonitorState } from '~/domain/status';
 import type { ValueStore } from '~/services/storage/valueStore';
 
@@ -18,9 +17,10 @@ export function createMonitorCheckpoint(valueStore: ValueStore) {
   return {
     getSaved: () => saved,
     saveState({ phase, snoozeUntil }: MonitorState): void {
-      const checkpoint = { isMonitoring: phase !== 'off', snoozeUntil };
-      if (!shallow(checkpoint, saved) && valueStore.writeValue(STORE_ID, KEY, checkpoint))
-        saved = checkpoint;
+      const isMonitoring = phase !== 'off';
+      if (isMonitoring === saved.isMonitoring && snoozeUntil === saved.snoozeUntil) return;
+      const checkpoint = { isMonitoring, snoozeUntil };
+      if (valueStore.writeValue(STORE_ID, KEY, checkpoint)) saved = checkpoint;
     },
   };
 }

@@ -75,8 +75,14 @@ export function createMonitorLoop({
 
   function publishStatus(): void {
     const { monitor, permissions, hasHeartRateSensor, isStartBlocked } = store.getState();
-    const nextStatus = { monitor, permissions, hasHeartRateSensor, isStartBlocked };
-    if (status === undefined || !shallow(nextStatus, status)) status = nextStatus;
+    if (
+      status?.monitor !== monitor ||
+      status.permissions !== permissions ||
+      status.hasHeartRateSensor !== hasHeartRateSensor ||
+      status.isStartBlocked !== isStartBlocked
+    ) {
+      status = { monitor, permissions, hasHeartRateSensor, isStartBlocked };
+    }
     checkpoint.saveState(monitor);
     endpoint.publishStatus(status);
   }
