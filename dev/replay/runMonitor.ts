@@ -13,7 +13,7 @@ import type { Trace } from './trace';
 
 interface MonitorRunOptions {
   settings: Settings;
-  /** The totals to continue from. The trace must lie within their date. */
+  /** The totals to continue from. They do not restart at midnight. */
   summary: DailySummary;
   utcOffsetMin: number;
   wrist: Partial<Wrist>;
@@ -47,5 +47,5 @@ export function runMonitor(
   scheduler.onDeadline(() => dispatchAction({ type: 'deadline' }));
   dispatchAction({ type: 'restore', snoozeUntil: null });
   playTrace(timeline, sensors, trace);
-  return { recordsByInput, summary: state.summary };
+  return { recordsByInput, summary: state.summary, sensors };
 }

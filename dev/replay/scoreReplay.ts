@@ -1,7 +1,10 @@
 import { sum } from 'd3-array';
-import { DEFAULT_SETTINGS } from '~/domain/settings';
-import { MS_PER_SEC, SEC_PER_MIN } from '~/domain/time';
+import { createSummary } from '~/domain/monitor/budget';
+import type { MonitorEvent } from '~/domain/records';
+import { DEFAULT_SETTINGS, type Settings } from '~/domain/settings';
+import { getLocalDate, MS_PER_SEC, SEC_PER_MIN } from '~/domain/time';
 import { replayTrace, type ReplayOptions } from './replayTrace';
+import { runMonitor } from './runMonitor';
 import { getRowEndTs, type Trace } from './trace';
 
 interface Period {
@@ -39,24 +42,54 @@ function getDurationSec({ startTs, endTs }: Period): number {
   return (endTs - startTs) / MS_PER_SEC;
 }
 
-/** Replays `trace` at a fixed limit and compares the result with the trace. */
-export function scoreReplay(trace: Trace, options: ReplayOptions): ReplayScore {
-  const { limitBpm, delaySec } = { ...DEFAULT_SETTINGS, ...options.settings };
-  const { days, sensorOnSec, sensorStartCount } = replayTrace(trace, options);
-  const nudges = days.flatMap((day) => day.events).filter((event) => event.type === 'nudge');
-
-  const runs = listPeriodsAbove(trace, limitBpm).map((run) => {
-    const nudge = nudges.find(({ ts }) => ts >= run.startTs && ts <= run.endTs);
+function scoreRuns(
+  trace: Trace,
+  events: MonitorEvent[],
+  { limitBpm, delaySec }: Settings,
+): ReplayScore['runs'] {
+  const nudges = events.filter((event) => event.type === 'nudge');
+  return listPeriodsAbove(trace, limitBpm).map((run) => {
+    const nudge = nudges.find(({ ts }) => ts >= run.startTs && ts < run.endTs);
     const lagSec = nudge
       ? Math.max(0, getDurationSec({ ...run, endTs: nudge.ts }) - delaySec)
       : null;
     return { durationSec: getDurationSec(run), lagSec };
   });
+}
+
+function getWornSec(trace: Trace): number {
+  return sum(listPeriodsAbove(trace, -Infinity), getDurationSec);
+}
+
+/** Replays `trace` through both runtimes at a fixed limit, and compares the result with the trace. */
+export function scoreReplay(trace: Trace, options: ReplayOptions): ReplayScore {
+  const { days, sensorOnSec, sensorStartCount } = replayTrace(trace, options);
+  const events = days.flatMap((day) => day.events);
   return {
-    runs,
+    runs: scoreRuns(trace, events, { ...DEFAULT_SETTINGS, ...options.settings }),
     measuredAboveSec: sum(days, (day) => day.summary?.minutesAbove) * SEC_PER_MIN,
-    wornSec: sum(listPeriodsAbove(trace, -Infinity), getDurationSec),
+    wornSec: getWornSec(trace),
     sensorOnSec,
     sensorStartCount,
+  };
+}
+
+/** Returns the score of `scoreReplay` in a tenth of the time, by running only the monitor. */
+export function scoreMonitor(trace: Trace, options: ReplayOptions): ReplayScore {
+  const settings = { ...DEFAULT_SETTINGS, ...options.settings };
+  const date = getLocalDate({ ts: trace[0].ts, utcOffsetMin: 0 });
+  const { recordsByInput, summary, sensors } = runMonitor(trace, {
+    settings,
+    summary: createSummary(date, settings, null),
+    utcOffsetMin: 0,
+    wrist: options.warmUpMs === undefined ? {} : { warmUpMs: options.warmUpMs },
+  });
+  const events = recordsByInput.flatMap((records) => records.events);
+  return {
+    runs: scoreRuns(trace, events, settings),
+    measuredAboveSec: summary.minutesAbove * SEC_PER_MIN,
+    wornSec: getWornSec(trace),
+    sensorOnSec: sensors.getOnDurationMs() / MS_PER_SEC,
+    sensorStartCount: sensors.getStartCount(),
   };
 }
