@@ -20,6 +20,7 @@ export function SegmentedControl<T>({ label, options, value, onChange }: Segment
     <View
       role="radiogroup"
       aria-label={label}
+      collapsable={false}
       style={[styles.track, { backgroundColor: colors.surfaceMuted }]}
     >
       {options.map((option) => {
@@ -53,7 +54,8 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     alignItems: 'center',
-    minWidth: '33%',
+    // Yoga resolves this against the track's parent, so three segments of 33% would wrap.
+    minWidth: '32%',
     paddingHorizontal: spacing.xs,
     borderWidth: 1,
     borderColor: 'transparent',

@@ -4,7 +4,7 @@ import { spacing } from '~/theme/tokens';
 import { AppText } from '../primitives/AppText';
 
 /** A title is large already; at twice its size it would fill a small screen. */
-const MAX_TITLE_SCALE = 1.4;
+export const MAX_TITLE_SCALE = 1.4;
 
 interface ScreenHeaderProps {
   title: string;
@@ -41,5 +41,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xxs,
     paddingHorizontal: spacing.xxs,
   },
-  titles: { flexGrow: 1, flexShrink: 1 },
+  // With `flexShrink` as well, Yoga would give this a basis of 0 and never wrap the row.
+  titles: { flexGrow: 1, maxWidth: '100%' },
 });
