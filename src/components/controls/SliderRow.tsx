@@ -12,12 +12,10 @@ interface SliderRowProps extends SteppedSliderProps {
 export function SliderRow({ widestValueText, hint, ...sliderProps }: SliderRowProps) {
   return (
     <View style={styles.row}>
-      <View accessible style={styles.heading}>
+      <View accessible aria-live="polite" style={styles.heading}>
         <AppText style={styles.label}>{sliderProps.label}</AppText>
         <View style={styles.value}>
-          <AppText weight="semibold" aria-live="polite">
-            {sliderProps.valueText}
-          </AppText>
+          <AppText weight="semibold">{sliderProps.valueText}</AppText>
           <AppText weight="semibold" aria-hidden style={styles.spacer}>
             {widestValueText}
           </AppText>

@@ -3,11 +3,11 @@ import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Range } from '~/domain/range';
 import { useColors } from '~/hooks/useColors';
-import { MIN_TOUCH_TARGET_DP, spacing } from '~/theme/tokens';
+import { MIN_TOUCH_TARGET_DP } from '~/theme/tokens';
 import { StepperButton } from '../primitives/StepperButton';
+import { SliderTrack } from './SliderTrack';
 
 const THUMB_SIZE_DP = 22;
-const TRACK_ALPHA_HEX = '40';
 
 export interface SteppedSliderProps {
   /** Names the slider and its buttons for screen readers. */
@@ -53,32 +53,36 @@ export function SteppedSlider({
   return (
     <View style={styles.row}>
       <StepperButton direction="decrease" {...stepperProps} />
-      <Slider
-        // The native slider does not translate `aria-*` props.
-        accessible
-        accessibilityRole="adjustable"
-        accessibilityLabel={label}
-        accessibilityValue={{ text: valueText }}
-        value={value}
-        minimumValue={range.min}
-        maximumValue={range.max}
-        step={1}
-        onSlidingStart={startDrag}
-        onValueChange={changeValue}
-        onSlidingComplete={endDrag}
-        thumbSize={THUMB_SIZE_DP}
-        thumbTintColor={colors.accent}
-        minimumTrackTintColor={colors.accent}
-        maximumTrackTintColor={colors.accent + TRACK_ALPHA_HEX}
-        style={styles.slider}
-      />
+      <View style={styles.sliderArea}>
+        <SliderTrack fraction={(value - range.min) / (range.max - range.min)} />
+        <Slider
+          // The native slider does not translate `aria-*` props.
+          accessible
+          accessibilityRole="adjustable"
+          accessibilityLabel={label}
+          accessibilityValue={{ text: valueText }}
+          value={value}
+          minimumValue={range.min}
+          maximumValue={range.max}
+          step={1}
+          onSlidingStart={startDrag}
+          onValueChange={changeValue}
+          onSlidingComplete={endDrag}
+          thumbSize={THUMB_SIZE_DP}
+          thumbTintColor={colors.accent}
+          minimumTrackTintColor="transparent"
+          maximumTrackTintColor="transparent"
+          style={styles.slider}
+        />
+      </View>
       <StepperButton direction="increase" {...stepperProps} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  sliderArea: { flex: 1, justifyContent: 'center' },
   // As a row, the library's wrapper stretches the slider to the full height of the target.
-  slider: { flex: 1, flexDirection: 'row', height: MIN_TOUCH_TARGET_DP },
+  slider: { flexDirection: 'row', height: MIN_TOUCH_TARGET_DP },
 });
