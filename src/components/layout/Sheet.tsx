@@ -4,11 +4,13 @@ import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '~/hooks/useColors';
 import { MAX_CONTENT_WIDTH_DP, MIN_TOUCH_TARGET_DP, radii, spacing } from '~/theme/tokens';
+import { IconButton } from '../controls/IconButton';
 import { AppText } from '../primitives/AppText';
+import { MAX_TITLE_SCALE } from './ScreenHeader';
 
 interface SheetProps {
   title: string;
-  /** Called for a tap outside the sheet. */
+  /** Called for the close button and for a tap outside the sheet. */
   onClose: () => void;
   children: ReactNode;
 }
@@ -20,19 +22,22 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.scrim, { backgroundColor: colors.scrim, paddingTop: insets.top }]}>
-      <Pressable
-        role="button"
-        aria-label={t('common.close')}
-        onPress={onClose}
-        style={styles.outside}
-      />
+      <Pressable accessible={false} focusable={false} onPress={onClose} style={styles.backdrop} />
       <View
         style={[styles.panel, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}
       >
         <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-          <AppText variant="headline" role="heading" style={styles.title}>
-            {title}
-          </AppText>
+          <View style={styles.header}>
+            <AppText
+              variant="headline"
+              role="heading"
+              maxFontSizeMultiplier={MAX_TITLE_SCALE}
+              style={styles.title}
+            >
+              {title}
+            </AppText>
+            <IconButton icon="close" tone="neutral" label={t('common.close')} onPress={onClose} />
+          </View>
           {children}
         </ScrollView>
       </View>
@@ -42,7 +47,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
 
 const styles = StyleSheet.create({
   scrim: { flex: 1 },
-  outside: { flexGrow: 1, minHeight: MIN_TOUCH_TARGET_DP },
+  backdrop: { flexGrow: 1, minHeight: MIN_TOUCH_TARGET_DP },
   panel: {
     flexShrink: 1,
     width: '100%',
@@ -52,6 +57,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.card,
     overflow: 'hidden',
   },
-  content: { padding: spacing.lg, paddingTop: spacing.xl, gap: spacing.sm },
-  title: { fontSize: 22 },
+  content: { padding: spacing.lg, paddingTop: spacing.md, gap: spacing.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  title: { flex: 1, fontSize: 22 },
 });
