@@ -8,18 +8,18 @@ interface SwitchRowProps extends Omit<ListRowProps, 'trailing'> {
   onChange: (value: boolean) => void;
 }
 
-/** A switch whose touch target is the whole row. */
-export function SwitchRow({ value, disabled, onChange, ...rowProps }: SwitchRowProps) {
+/** A switch whose touch target is the whole row. Its text stays legible while it is disabled. */
+export function SwitchRow({ value, disabled = false, onChange, ...rowProps }: SwitchRowProps) {
   return (
     <Touchable
       role="switch"
       aria-label={rowProps.title}
       aria-checked={value}
       accessibilityHint={rowProps.subtitle}
-      disabled={disabled}
-      onPress={() => onChange(!value)}
+      aria-disabled={disabled}
+      onPress={disabled ? undefined : () => onChange(!value)}
     >
-      <ListRow {...rowProps} trailing={<SwitchIndicator isOn={value} />} />
+      <ListRow {...rowProps} trailing={<SwitchIndicator isOn={value} isDisabled={disabled} />} />
     </Touchable>
   );
 }
