@@ -1,7 +1,17 @@
 import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
+import { MS_PER_SEC } from '~/domain/time';
+import type { Timeline } from '../../dev/timeline';
 
-export async function pressControl(role: 'button' | 'radio' | 'switch' | 'tab', name: string) {
+/** Advances `timeline` by one second, in which the link delivers its messages. */
+export async function deliverMessages(timeline: Timeline): Promise<void> {
+  await act(async () => timeline.advanceBy(MS_PER_SEC));
+}
+
+export async function pressControl(
+  role: 'button' | 'radio' | 'switch' | 'tab' | RegExp,
+  name: string,
+) {
   await fireEventAsync.press(screen.getByRole(role, { name }));
 }
 

@@ -1,6 +1,7 @@
-import { act, fireEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { MS_PER_MIN, MS_PER_SEC } from '~/domain/time';
 import { createTestPair } from '../../support/createTestPair';
+import { deliverMessages, pressControl } from '../../support/phoneActions';
 import { renderPhone } from '../../support/renderPhone';
 
 function createNudgingPair() {
@@ -12,10 +13,10 @@ function createNudgingPair() {
 describe('the monitoring switch', () => {
   it('starts the watch', async () => {
     const { phone, watch, timeline } = createTestPair({}, { isRunning: false });
-    const phoneScreen = await renderPhone(phone);
+    await renderPhone(phone);
 
-    fireEvent.press(phoneScreen.getByRole('switch', { name: 'Monitoring' }));
-    await act(async () => timeline.advanceBy(MS_PER_SEC));
+    await pressControl('switch', 'Monitoring');
+    await deliverMessages(timeline);
 
     expect(watch.getPhase()).toBe('watching');
   });
@@ -23,22 +24,46 @@ describe('the monitoring switch', () => {
   it('warns when the watch could not start without a tap', async () => {
     const { phone, watch, timeline } = createTestPair({}, { isRunning: false, isScreenOn: false });
     watch.services.foregroundService.setBackgroundStartAllowed(false);
-    const phoneScreen = await renderPhone(phone);
+    await renderPhone(phone);
 
-    fireEvent.press(phoneScreen.getByRole('switch', { name: 'Monitoring' }));
-    await act(async () => timeline.advanceBy(MS_PER_SEC));
+    await pressControl('switch', 'Monitoring');
+    await deliverMessages(timeline);
 
-    expect(phoneScreen.getByText('Monitoring hasn’t started yet')).toBeOnTheScreen();
+    expect(screen.getByText('Monitoring hasn’t started yet')).toBeOnTheScreen();
   });
 
   it('follows a stop on the watch', async () => {
     const { phone, watch, timeline } = createTestPair();
-    const phoneScreen = await renderPhone(phone);
+    await renderPhone(phone);
 
     watch.runtime.stopMonitoring();
-    await act(async () => timeline.advanceBy(MS_PER_SEC));
+    await deliverMessages(timeline);
 
-    expect(phoneScreen.getByRole('switch', { name: 'Monitoring' })).not.toBeChecked();
+    expect(screen.getByRole('switch', { name: 'Monitoring' })).not.toBeChecked();
+  });
+
+  it.each([
+    [2999, true],
+    [3000, false],
+  ])('%i ms after Snooze disappears, has disabled set to %s', async (elapsedMs, disabled) => {
+    const { phone, timeline } = createNudgingPair();
+    await renderPhone(phone);
+    await pressControl('button', 'Snooze for 10 min');
+    await deliverMessages(timeline);
+
+    act(() => jest.advanceTimersByTime(elapsedMs));
+
+    expect(screen.getByRole('switch', { name: 'Monitoring', disabled })).toBeOnTheScreen();
+  });
+
+  it('stops the watch during an alert', async () => {
+    const { phone, watch, timeline } = createNudgingPair();
+    await renderPhone(phone);
+
+    await pressControl('switch', 'Monitoring');
+    await deliverMessages(timeline);
+
+    expect(watch.getPhase()).toBe('off');
   });
 });
 
@@ -46,26 +71,26 @@ describe('the live reading', () => {
   it('goes out of date without any message from the watch', async () => {
     const { phone, link, timeline } = createTestPair();
     link.setFaults({ dropRate: 1 });
-    const phoneScreen = await renderPhone(phone);
+    await renderPhone(phone);
 
     await act(async () => timeline.advanceBy(5 * MS_PER_MIN));
     act(() => jest.advanceTimersByTime(MS_PER_SEC));
 
-    expect(phoneScreen.getByText('Out of date')).toBeOnTheScreen();
+    expect(screen.getByText('Out of date')).toBeOnTheScreen();
   });
 });
 
-describe('the cost of Today', () => {
+describe('rendering', () => {
   it('does not render the graph for a reading that changes no bar', async () => {
     const { phone, watch } = createTestPair();
     watch.simulateHeartRate({ bpm: 80, durationSec: 60 });
     const formatTimeOfDay = jest.spyOn(phone.runtime.localizer, 'formatTimeOfDay');
-    const phoneScreen = await renderPhone(phone);
+    await renderPhone(phone);
     formatTimeOfDay.mockClear();
 
     await act(async () => watch.simulateHeartRate({ bpm: 76, durationSec: 60 }));
 
-    expect(phoneScreen.getByText('76')).toBeOnTheScreen();
+    expect(screen.getByText('76')).toBeOnTheScreen();
     expect(formatTimeOfDay).not.toHaveBeenCalled();
   });
 
@@ -82,53 +107,61 @@ describe('the cost of Today', () => {
 
 describe('the Snooze button', () => {
   it('is absent under the limit', async () => {
-    const phoneScreen = await renderPhone(createTestPair().phone);
+    await renderPhone(createTestPair().phone);
 
-    expect(phoneScreen.queryByRole('button', { name: 'Snooze for 10 min' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Snooze for 10 min' })).toBeNull();
+  });
+
+  it('precedes a reading that is too narrow for one row', async () => {
+    await renderPhone(createNudgingPair().phone);
+
+    fireEvent(screen.getByLabelText(/^Nudging/), 'layout', {
+      nativeEvent: { layout: { width: 140 } },
+    });
+
+    expect(screen.getAllByLabelText(/^(Nudging|Snooze)/)[0]).toHaveAccessibleName(
+      'Snooze for 10 min',
+    );
   });
 
   it('snoozes the watch', async () => {
     const { phone, timeline } = createNudgingPair();
-    const phoneScreen = await renderPhone(phone);
+    await renderPhone(phone);
 
-    fireEvent.press(phoneScreen.getByRole('button', { name: 'Snooze for 10 min' }));
-    await act(async () => timeline.advanceBy(MS_PER_SEC));
+    await pressControl('button', 'Snooze for 10 min');
+    await deliverMessages(timeline);
 
-    expect(phoneScreen.getByText('Snoozed 09:59')).toBeOnTheScreen();
+    expect(screen.getByText('Snoozed 09:59')).toBeOnTheScreen();
   });
 
   it('says when the watch cannot be reached', async () => {
     const { phone, link } = createNudgingPair();
     link.setStatus('outOfRange');
-    const phoneScreen = await renderPhone(phone);
+    await renderPhone(phone);
 
-    await act(async () =>
-      fireEvent.press(phoneScreen.getByRole('button', { name: 'Snooze for 10 min' })),
-    );
+    await pressControl('button', 'Snooze for 10 min');
 
     expect(
-      phoneScreen.getByText('Couldn’t reach your watch. Tap its screen to snooze.'),
+      screen.getByText('Couldn’t reach your watch. Tap its screen to snooze.'),
     ).toBeOnTheScreen();
   });
 });
 
 describe('the day', () => {
   it('lists the latest event first', async () => {
-    const phoneScreen = await renderPhone(createNudgingPair().phone);
+    await renderPhone(createNudgingPair().phone);
 
-    const rows = phoneScreen.getAllByLabelText(/, 10:00$/);
+    const rows = screen.getAllByLabelText(/, 10:00$/);
 
     expect(rows[0]).toHaveAccessibleName('Nudge, 108 bpm, 10:00');
   });
 
   it('opens the log from the latest events', async () => {
-    const phoneScreen = await renderPhone(createNudgingPair().phone);
+    await renderPhone(createNudgingPair().phone);
 
-    await act(async () =>
-      fireEvent.press(phoneScreen.getByRole('button', { name: 'See all of today’s events' })),
-    );
+    await pressControl('button', 'See all of today’s events');
 
-    expect(phoneScreen.getByRole('tab', { name: 'Log' })).toBeSelected();
+    expect(screen.getByRole('tab', { name: 'Log' })).toBeSelected();
   });
 
   it.each(['Sunday 10 January', '30 min left', 'No events today'])(
@@ -136,11 +169,11 @@ describe('the day', () => {
     async (expectedText) => {
       const { phone, watch } = createTestPair({}, { startTime: '2027-01-09T23:55:00Z' });
       watch.simulateHeartRate({ bpm: 110, durationSec: 150 });
-      const phoneScreen = await renderPhone(phone);
+      await renderPhone(phone);
 
       await act(async () => watch.simulateHeartRate({ bpm: 70, durationSec: 300 }));
 
-      expect(phoneScreen.getByText(expectedText)).toBeOnTheScreen();
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
     },
   );
 });
