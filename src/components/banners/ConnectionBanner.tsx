@@ -1,9 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import { MS_PER_SEC } from '~/domain/time';
 import { presentConnection } from '~/features/connection/presentation';
 import { useLocalizer } from '~/hooks/useLocalizer';
-import { useNow } from '~/hooks/useNow';
-import { usePhoneRuntime, usePhoneState } from '~/state/phoneContext';
+import { usePhoneState } from '~/state/phoneContext';
+import { usePhoneNow } from '~/state/usePhoneNow';
 import { Banner } from '../cards/Banner';
 import { InstallButton } from './InstallButton';
 
@@ -12,13 +11,11 @@ const AGE_REFRESH_INTERVAL_MS = 5 * MS_PER_SEC;
 /** Says why the watch cannot be reached. Renders nothing while it can. */
 export function ConnectionBanner() {
   const localizer = useLocalizer();
-  const { clock } = usePhoneRuntime().services;
   const status = usePhoneState((state) => state.connectionStatus);
   const isVisible = status !== 'connected' && status !== 'checking';
   // `lastSyncAt` changes with every message, so it is selected only while it is shown.
   const lastSyncAt = usePhoneState((state) => (isVisible ? state.lastSyncAt : null));
-  const isFocused = useIsFocused();
-  const now = useNow(clock, isVisible && isFocused ? AGE_REFRESH_INTERVAL_MS : null);
+  const now = usePhoneNow(isVisible ? AGE_REFRESH_INTERVAL_MS : null);
   if (!isVisible) return null;
 
   const lastSyncAgeMs = lastSyncAt === null ? null : now.ts - lastSyncAt;

@@ -1,9 +1,13 @@
 import { getDayBudgetMin, getDayLimit } from '~/domain/monitor/reducedLimit';
 import type { PhoneState } from '~/state/phoneCore';
 
+export function selectRestingBpm({ today }: PhoneState): number | null {
+  return today.summary?.restingBpm ?? null;
+}
+
 /** Selects today's limit according to the phone's settings, without the activity margin. */
-export function selectDayLimit({ settings, today }: PhoneState): number {
-  return getDayLimit(settings, today.date, today.summary?.restingBpm ?? null);
+export function selectDayLimit(state: PhoneState): number {
+  return getDayLimit(state.settings, state.today.date, selectRestingBpm(state));
 }
 
 export function selectDayBudgetMin({ settings, today }: PhoneState): number {

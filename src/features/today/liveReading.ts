@@ -18,9 +18,13 @@ interface LiveReadingSource extends Pick<
   dayLimit: number;
 }
 
+type PillView = Pick<LiveView, 'icon' | 'label' | 'tone'>;
+
 interface LiveReadingView extends LiveView {
+  pills: PillView[];
   headline: string;
   details: string[];
+  spokenLabel: string;
   canSnooze: boolean;
 }
 
@@ -71,8 +75,9 @@ function formatHeadline(
   localizer: Localizer,
 ): string {
   const { t } = localizer;
-  if (status === 'off')
+  if (status === 'off') {
     return t(latestReading ? 'today.headline.off' : 'today.headline.noReadingYet');
+  }
   if (status === 'nudging' || status === 'alarm' || status === 'hysteresis') {
     return t(`today.headline.${status}`);
   }
@@ -94,8 +99,9 @@ function formatDetails(
   if (latestReading === null) return [firstLine];
 
   const age = formatAge(now.ts - latestReading.ts);
-  if (reading === null)
+  if (reading === null) {
     return [firstLine, t('today.detail.lastReading', { bpm: latestReading.bpm, age })];
+  }
   if (monitor.aboveSince === null || status === 'hysteresis') {
     return [t('today.detail.limitWithAge', { limitBpm, age })];
   }
@@ -103,6 +109,12 @@ function formatDetails(
   // The watch's clock may be slightly ahead of the phone's.
   const duration = formatElapsed(Math.max(0, now.ts - monitor.aboveSince));
   return [t('today.detail.aboveFor', { limitBpm, duration }), t('today.detail.measured', { age })];
+}
+
+/** Quiet time gets a pill of its own while another status takes precedence. */
+function listPills(view: LiveView, { t }: Localizer): PillView[] {
+  if (view.quietEndTime === null || view.status === 'quiet') return [view];
+  return [view, { ...STATUS_STYLES.quiet, label: t('monitor.status.quiet') }];
 }
 
 export function presentLiveReading(
@@ -114,10 +126,16 @@ export function presentLiveReading(
   const monitor = getMonitorState(source);
   const liveSource: LiveSource = { monitor, latestReading, settings, now, surface: 'screen' };
   const view = expireSensorStatus(presentLiveView(liveSource, localizer), source, localizer);
+  const pills = listPills(view, localizer);
+  const headline = formatHeadline(view, liveSource, localizer);
+  const details = formatDetails(view, liveSource, localizer);
+  const bpmTexts = view.reading ? [localizer.t('common.bpmValue', { bpm: view.reading.bpm })] : [];
   return {
     ...view,
-    headline: formatHeadline(view, liveSource, localizer),
-    details: formatDetails(view, liveSource, localizer),
+    pills,
+    headline,
+    details,
+    spokenLabel: [...pills.map(({ label }) => label), ...bpmTexts, headline, ...details].join('. '),
     canSnooze: view.reading !== null && isEscalating(monitor.phase),
   };
 }

@@ -1,6 +1,5 @@
 export const today = {
   connected: 'Connected',
-  connectedLabel: 'Watch connected',
   noValue: '–',
   headline: {
     noReadingYet: 'No reading yet',

@@ -11,16 +11,16 @@ import { STATUS_STYLES } from '~/features/monitor/presentation';
 import { createMute, presentQuietTime } from '~/features/monitor/quietTime';
 import { presentQuietControl, selectQuietControlSource } from '~/features/today/quickControls';
 import { useLocalizer } from '~/hooks/useLocalizer';
-import { useNow } from '~/hooks/useNow';
 import type { RootScreenProps } from '~/navigation/routes';
 import { usePhoneRuntime, usePhoneState } from '~/state/phoneContext';
+import { usePhoneNow } from '~/state/usePhoneNow';
 import { MuteOptionButton } from './MuteOptionButton';
 
 export function QuietTimeScreen({ navigation }: RootScreenProps<'QuietTime'>) {
   const localizer = useLocalizer();
   const { t } = localizer;
-  const { updateSettings, services } = usePhoneRuntime();
-  const now = useNow(services.clock, MS_PER_SEC);
+  const { updateSettings } = usePhoneRuntime();
+  const now = usePhoneNow(MS_PER_SEC);
   const settings = usePhoneState((state) => state.settings);
   const isConnected = usePhoneState((state) => state.connectionStatus === 'connected');
   const status = usePhoneState(
@@ -34,7 +34,7 @@ export function QuietTimeScreen({ navigation }: RootScreenProps<'QuietTime'>) {
   }
 
   return (
-    <Sheet title={t('today.quiet.title')} onClose={navigation.goBack}>
+    <Sheet title={t('today.quiet.title')} onClose={() => navigation.goBack()}>
       <AppText variant="secondary" color="textMuted">
         {t('today.quiet.description')}
       </AppText>
@@ -54,7 +54,7 @@ export function QuietTimeScreen({ navigation }: RootScreenProps<'QuietTime'>) {
           key={durationHours}
           label={label}
           detail={t('monitor.quiet.endTime', { time: endTime })}
-          onPress={() => saveAndClose(createMute(durationHours, services.clock.getNow()))}
+          onPress={() => saveAndClose(createMute(durationHours, now))}
         />
       ))}
       <LinkRow

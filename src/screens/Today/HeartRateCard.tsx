@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '~/components/cards/Card';
@@ -7,14 +6,13 @@ import { DayGraph } from '~/components/charts/DayGraph';
 import { MS_PER_MIN } from '~/domain/time';
 import { selectConfirmedDayValues } from '~/features/today/daySelectors';
 import { getLastKnownBucketIndex } from '~/features/today/lastKnownBucket';
-import { useNow } from '~/hooks/useNow';
-import { usePhoneRuntime, usePhoneState } from '~/state/phoneContext';
+import { usePhoneState } from '~/state/phoneContext';
+import { usePhoneNow } from '~/state/usePhoneNow';
 import { HeartRateStats } from './HeartRateStats';
 
 export function HeartRateCard() {
   const { t } = useTranslation();
-  const { clock } = usePhoneRuntime().services;
-  const now = useNow(clock, useIsFocused() ? MS_PER_MIN : null);
+  const now = usePhoneNow(MS_PER_MIN);
   const buckets = usePhoneState((state) => state.today.buckets);
   const events = usePhoneState((state) => state.today.events);
   const limitBpm = usePhoneState((state) => selectConfirmedDayValues(state).limitBpm);

@@ -1,16 +1,14 @@
-import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { StatusPill } from '~/components/cards/StatusPill';
 import { Ring } from '~/components/charts/Ring';
 import { AppText } from '~/components/primitives/AppText';
 import { MS_PER_SEC } from '~/domain/time';
-import { STATUS_STYLES } from '~/features/monitor/presentation';
 import { presentLiveReading, selectLiveReadingSource } from '~/features/today/liveReading';
 import { useLayoutWidth } from '~/hooks/useLayoutWidth';
 import { useLocalizer } from '~/hooks/useLocalizer';
-import { useNow } from '~/hooks/useNow';
-import { usePhoneRuntime, usePhoneState } from '~/state/phoneContext';
+import { usePhoneState } from '~/state/phoneContext';
+import { usePhoneNow } from '~/state/usePhoneNow';
 import { spacing } from '~/theme/tokens';
 import { SnoozeButton } from './SnoozeButton';
 
@@ -22,15 +20,9 @@ const TEXT_WIDTH_FACTOR = 5.5;
 export function LiveReading() {
   const localizer = useLocalizer();
   const { t } = localizer;
-  const { clock } = usePhoneRuntime().services;
   const source = usePhoneState(useShallow(selectLiveReadingSource));
-  const now = useNow(clock, useIsFocused() ? MS_PER_SEC : null);
+  const now = usePhoneNow(MS_PER_SEC);
   const view = presentLiveReading(source, now, localizer);
-  const spokenBpm = view.reading ? [t('common.bpmValue', { bpm: view.reading.bpm })] : [];
-  const quietPill = { ...STATUS_STYLES.quiet, label: t('monitor.status.quiet') };
-  const pills = view.quietEndTime === null || view.status === 'quiet' ? [view] : [view, quietPill];
-  const spokenStatuses = pills.map((pill) => pill.label);
-  const spokenLabel = [...spokenStatuses, ...spokenBpm, view.headline, ...view.details].join('. ');
 
   const container = useLayoutWidth();
   const unitLabel = useLayoutWidth();
@@ -44,7 +36,7 @@ export function LiveReading() {
       {view.canSnooze && isStacked && <SnoozeButton />}
       <View
         accessible
-        aria-label={spokenLabel}
+        aria-label={view.spokenLabel}
         onLayout={container.onLayout}
         style={layout.container}
       >
@@ -68,7 +60,7 @@ export function LiveReading() {
         </Ring>
         <View style={layout.texts}>
           <View style={[styles.pills, layout.pills]}>
-            {pills.map(({ icon, label, tone }) => (
+            {view.pills.map(({ icon, label, tone }) => (
               <StatusPill key={icon} icon={icon} label={label} tone={tone} />
             ))}
           </View>

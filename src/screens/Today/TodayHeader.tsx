@@ -11,7 +11,7 @@ export function TodayHeader() {
   return (
     <ScreenHeader title={t('common.today')} subtitle={formatDate(date, 'full')}>
       {isConnected && (
-        <View accessible aria-label={t('today.connectedLabel')}>
+        <View accessible aria-label={t('app.connection.connected.title')}>
           <StatusPill icon="watch-outline" label={t('today.connected')} tone="neutral" />
         </View>
       )}
