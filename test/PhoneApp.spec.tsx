@@ -111,14 +111,19 @@ describe('a rendering error', () => {
     return { phone, removeFault: () => formatDate.mockRestore() };
   }
 
-  it('is shown and logged', async () => {
-    const { phone } = await renderFailingPhone();
+  it('is shown', async () => {
+    await renderFailingPhone();
 
     expect(screen.getByRole('heading', { name: 'Something went wrong' })).toBeVisible();
+  });
+
+  it('is logged', async () => {
+    const { phone } = await renderFailingPhone();
+
     expect(phone.services.logger.messages).toContain('A phone screen failed to render');
   });
 
-  it('gives way to the screens after a retry', async () => {
+  it('is cleared by a retry', async () => {
     const { removeFault } = await renderFailingPhone();
     removeFault();
 

@@ -3,27 +3,19 @@ import type { TipOutcome } from '../../test/tip-fake';
 import type { HealthOutcome } from '../health-fake';
 import type { Scenario } from './scenario';
 
+type Steps = Pick<Scenario, 'setUp' | 'presses'>;
+
 /** The user turns the toggle on, and the request ends with `outcome`. */
-function createRequestScenario(
-  name: string,
-  outcome: HealthOutcome,
-  scrollToText: string,
-): Scenario {
+function createRequestSteps(outcome: HealthOutcome): Steps {
   return {
-    surface: 'phone',
-    scrollToText,
-    name: `service-health-${name}`,
     setUp: ({ phone }) => phone.services.healthStore.setOutcome(outcome),
     presses: ['Settings', 'Save to Health Connect'],
   };
 }
 
 /** The toggle is on, and the first write ends with `outcome`. */
-function createWriteScenario(name: string, outcome: HealthOutcome, scrollToText: string): Scenario {
+function createWriteSteps(outcome: HealthOutcome): Steps {
   return {
-    surface: 'phone',
-    scrollToText,
-    name: `service-health-${name}`,
     async setUp({ phone, watch }) {
       await phone.runtime.healthSync.enableSync();
       phone.services.healthStore.setOutcome(outcome);
@@ -32,50 +24,44 @@ function createWriteScenario(name: string, outcome: HealthOutcome, scrollToText:
       watch.simulateHeartRate({ bpm: 72, durationSec: 20 * SEC_PER_MIN });
       await phone.runtime.healthSync.flushReadings();
     },
-    presses: ['Settings'],
   };
 }
 
-function createPurchaseScenario(name: string, outcome: TipOutcome, scrollToText: string): Scenario {
+function createPurchaseSteps(outcome: TipOutcome): Steps {
   return {
-    surface: 'phone',
-    scrollToText,
-    name: `service-tips-${name}`,
     setUp: ({ phone }) => phone.services.tipBilling.setOutcome(outcome),
     presses: ['Settings', 'Medium tip, £4.99'],
   };
 }
 
-function createListingScenario(
-  name: string,
-  scrollToText: string,
-  setUp?: Scenario['setUp'],
-): Scenario {
+function createScenario(name: string, scrollToText: string, steps: Steps = {}): Scenario {
   return {
+    name: `service-${name}`,
     surface: 'phone',
     scrollToText,
-    name: `service-tips-${name}`,
-    setUp,
     presses: ['Settings'],
+    ...steps,
   };
 }
 
 export const serviceScenarios: Scenario[] = [
-  createRequestScenario('on', 'grant', 'Save to Health Connect'),
-  createRequestScenario('refused', 'refuse', 'Permission wasn’t given'),
-  createRequestScenario('unavailable', 'unavailable', 'Health Connect isn’t available'),
-  createRequestScenario('update-required', 'updateRequired', 'Get Health Connect'),
-  createWriteScenario('saved', 'grant', 'Save to Health Connect'),
-  createWriteScenario('revoked', 'refuse', 'Open Health Connect'),
-  createWriteScenario('write-failing', 'fail', 'Some readings aren’t saved yet'),
-  createListingScenario('choices', '£4.99'),
-  createListingScenario('loading', 'Loading tips from Google Play', ({ phone }) => {
-    phone.services.tipBilling.listTips = () => new Promise(() => undefined);
+  createScenario('health-on', 'Save to Health Connect', createRequestSteps('grant')),
+  createScenario('health-refused', 'Permission wasn’t given', createRequestSteps('refuse')),
+  createScenario('health-unavailable', 'isn’t available', createRequestSteps('unavailable')),
+  createScenario('health-update-required', 'isn’t ready', createRequestSteps('updateRequired')),
+  createScenario('health-saved', 'Save to Health Connect', createWriteSteps('grant')),
+  createScenario('health-revoked', 'Open Health Connect', createWriteSteps('refuse')),
+  createScenario('health-write-failing', 'aren’t saved yet', createWriteSteps('fail')),
+  createScenario('tips-choices', '£4.99'),
+  createScenario('tips-loading', 'Loading tips', {
+    setUp: ({ phone }) => {
+      phone.services.tipBilling.listTips = () => new Promise(() => undefined);
+    },
   }),
-  createListingScenario('unavailable', 'Try again', ({ phone }) =>
-    phone.services.tipBilling.setOutcome('unavailable'),
-  ),
-  createPurchaseScenario('pending', 'pending', 'Your tip is pending'),
-  createPurchaseScenario('thanked', 'success', 'Thank you'),
-  createPurchaseScenario('failed', 'error', 'The tip didn’t go through'),
+  createScenario('tips-unavailable', 'Try again', {
+    setUp: ({ phone }) => phone.services.tipBilling.setOutcome('unavailable'),
+  }),
+  createScenario('tips-pending', 'Your tip is pending', createPurchaseSteps('pending')),
+  createScenario('tips-purchased', 'Thank you', createPurchaseSteps('success')),
+  createScenario('tips-failed', 'The tip didn’t go through', createPurchaseSteps('error')),
 ];

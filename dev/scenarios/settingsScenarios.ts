@@ -2,7 +2,7 @@ import { MS_PER_SEC } from '~/domain/time';
 import { PACING_SETTINGS } from './pacingSettings';
 import type { Scenario } from './scenario';
 
-const states: Omit<Scenario, 'surface'>[] = [
+const partialScenarios: Omit<Scenario, 'surface'>[] = [
   { name: 'settings-top', sampleDayCount: 2 },
   {
     name: 'settings-all',
@@ -46,7 +46,7 @@ const states: Omit<Scenario, 'surface'>[] = [
       watch.setPermissions({ steps: 'denied' });
       timeline.advanceBy(MS_PER_SEC);
     },
-    scrollToText: 'Allow on watch',
+    scrollToText: 'Grant access',
   },
   {
     name: 'settings-options-applied',
@@ -76,8 +76,8 @@ const states: Omit<Scenario, 'surface'>[] = [
   { name: 'settings-privacy', presses: ['Settings', 'Privacy'] },
 ];
 
-export const settingsScenarios = states.map((state): Scenario => ({
+export const settingsScenarios = partialScenarios.map((scenario): Scenario => ({
   surface: 'phone',
   presses: ['Settings'],
-  ...state,
+  ...scenario,
 }));

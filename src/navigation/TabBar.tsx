@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
-import { StorageBanner } from '~/components/banners/StorageBanner';
+import { StorageProblemBar } from '~/components/banners/StorageProblemBar';
 import { useColors } from '~/hooks/useColors';
 import { MAX_CONTENT_WIDTH_DP } from '~/theme/tokens';
 import { TabButton } from './TabButton';
@@ -24,26 +24,29 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   };
 
   return (
-    <>
-      <StorageBanner />
-      <View style={[styles.bar, barStyle]}>
-        <View role="tablist" style={styles.tabs}>
-          {TABS.map(({ name, icon }) => (
-            <TabButton
-              key={name}
-              name={name}
-              icon={icon}
-              isSelected={name === state.routeNames[state.index]}
-              onPress={() => navigation.navigate(name)}
-            />
-          ))}
-        </View>
+    <View style={[styles.bar, barStyle]}>
+      <StorageProblemBar />
+      <View role="tablist" collapsable={false} style={styles.tabs}>
+        {TABS.map(({ name, icon }) => (
+          <TabButton
+            key={name}
+            name={name}
+            icon={icon}
+            isSelected={name === state.routeNames[state.index]}
+            onPress={() => navigation.navigate(name)}
+          />
+        ))}
       </View>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { alignItems: 'center', borderTopWidth: 1 },
-  tabs: { flexDirection: 'row', width: '100%', maxWidth: MAX_CONTENT_WIDTH_DP },
+  bar: { borderTopWidth: 1 },
+  tabs: {
+    flexDirection: 'row',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH_DP,
+  },
 });

@@ -16,7 +16,7 @@ export interface TipState {
   listing: TipListing | { status: 'loading' };
   isBuying: boolean;
   /** How the latest purchase ended. A cancelled or pending one has no outcome. */
-  outcome: 'thanked' | 'failed' | null;
+  outcome: 'purchased' | 'failed' | null;
   hasPendingPurchase: boolean;
   hasTipped: boolean;
 }
@@ -40,7 +40,7 @@ export function createTipPurchases(
     const isStored =
       valueStore.listKeys(TIP_STORE_ID).includes(tokenHash) ||
       valueStore.writeValue(TIP_STORE_ID, tokenHash, purchase);
-    store.setState({ outcome: 'thanked', hasTipped: true });
+    store.setState({ outcome: 'purchased', hasTipped: true });
     // The store forgets a consumed purchase, so one that could not be stored stays unfinished.
     if (isStored) await tipBilling.consumePurchase(token);
   }

@@ -135,7 +135,10 @@ describe('an unpaid tip', () => {
 
     await tips.finishPurchases();
 
-    expect(tips.store.getState()).toMatchObject({ hasPendingPurchase: false, outcome: 'thanked' });
+    expect(tips.store.getState()).toMatchObject({
+      hasPendingPurchase: false,
+      outcome: 'purchased',
+    });
   });
 });
 

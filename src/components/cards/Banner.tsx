@@ -21,10 +21,11 @@ export function Banner({ icon, title, body, tone = 'warning', children }: Banner
   const { text, container } = TONE_ROLES[tone];
   return (
     <View style={[styles.banner, { backgroundColor: colors[container] }]}>
-      <View accessible aria-live="polite" style={styles.message}>
+      <View accessible style={styles.message}>
         <Icon name={icon} size={26} color={text} />
         <View style={styles.texts}>
-          <AppText weight="semibold" color={text}>
+          {/* `body` can hold an age, which a live region would announce at every change. */}
+          <AppText weight="semibold" color={text} aria-live="polite">
             {title}
           </AppText>
           {body !== undefined && (

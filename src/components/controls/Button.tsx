@@ -17,18 +17,27 @@ const VARIANT_ROLES = {
 
 interface ButtonProps {
   label: string;
+  /** Replaces `label` for screen readers, where the label alone is ambiguous. */
+  spokenLabel?: string;
   icon?: IconName;
   variant?: keyof typeof VARIANT_ROLES;
   disabled?: boolean;
   onPress: () => void;
 }
 
-export function Button({ label, icon, variant = 'primary', disabled, onPress }: ButtonProps) {
+export function Button({
+  label,
+  spokenLabel = label,
+  icon,
+  variant = 'primary',
+  disabled,
+  onPress,
+}: ButtonProps) {
   const colors = useColors();
   const { background, text } = VARIANT_ROLES[variant];
   return (
     <Touchable
-      aria-label={label}
+      aria-label={spokenLabel}
       disabled={disabled}
       onPress={onPress}
       style={[styles.button, { backgroundColor: colors[background] }]}

@@ -5,6 +5,8 @@ import type { IconName } from '~/theme/icons';
 import { radii } from '~/theme/tokens';
 import { Icon } from '../primitives/Icon';
 
+export const BADGE_SIZE_DP = 36;
+
 interface IconBadgeProps {
   icon: IconName;
   tone?: Tone;
@@ -12,7 +14,7 @@ interface IconBadgeProps {
 }
 
 /** An icon in a tinted circle. */
-export function IconBadge({ icon, tone = 'accent', size = 36 }: IconBadgeProps) {
+export function IconBadge({ icon, tone = 'accent', size = BADGE_SIZE_DP }: IconBadgeProps) {
   const colors = useColors();
   const { text, container } = TONE_ROLES[tone];
   return (

@@ -4,14 +4,12 @@ import type { PermissionName } from '~/domain/status';
 import { PERMISSION_ICONS, PERMISSION_STATUS_STYLES } from '~/features/permissions/presentation';
 import { usePermissionRequest } from '~/features/permissions/usePermissionRequest';
 import { usePhoneState } from '~/state/phoneContext';
-import { MIN_TOUCH_TARGET_DP, spacing } from '~/theme/tokens';
+import { spacing } from '~/theme/tokens';
 import { StatusPill } from '../cards/StatusPill';
 import { ActionMessage } from '../controls/ActionMessage';
-import { TextButton } from '../controls/TextButton';
-import { IconBadge } from '../lists/IconBadge';
-import { ListRow } from '../lists/ListRow';
-
-const BADGE_SIZE_DP = 36;
+import { Button } from '../controls/Button';
+import { BADGE_SIZE_DP } from '../lists/IconBadge';
+import { InfoRow } from '../lists/InfoRow';
 
 /** A permission of the watch with its reason and, once the watch has reported it, its status. */
 export function PermissionRow({ name }: { name: PermissionName }) {
@@ -23,12 +21,7 @@ export function PermissionRow({ name }: { name: PermissionName }) {
 
   return (
     <>
-      <ListRow
-        title={title}
-        titleWeight="semibold"
-        subtitle={t(`permissions.${name}.reason`)}
-        leading={<IconBadge icon={PERMISSION_ICONS[name]} size={BADGE_SIZE_DP} />}
-      />
+      <InfoRow icon={PERMISSION_ICONS[name]} title={title} body={t(`permissions.${name}.reason`)} />
       {status && (
         <View style={styles.details}>
           <View style={styles.status}>
@@ -37,9 +30,9 @@ export function PermissionRow({ name }: { name: PermissionName }) {
               label={t(`permissions.status.${status}`)}
             />
             {isMissing && (
-              <TextButton
+              <Button
                 label={t('permissions.allow')}
-                spokenLabel={t('permissions.allowNamed', { title })}
+                spokenLabel={t('permissions.allowSpoken', { title })}
                 disabled={isPending}
                 onPress={requestPermission}
               />
@@ -54,17 +47,16 @@ export function PermissionRow({ name }: { name: PermissionName }) {
 
 const styles = StyleSheet.create({
   details: {
-    marginTop: -spacing.xs,
+    gap: spacing.xs,
+    marginTop: -spacing.xxs,
     marginLeft: BADGE_SIZE_DP + spacing.sm,
-    paddingBottom: spacing.xs,
+    paddingBottom: spacing.sm,
   },
   status: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.xs,
-    minHeight: MIN_TOUCH_TARGET_DP,
+    gap: spacing.xxs,
   },
 });

@@ -15,3 +15,5 @@ export function usePermissionRequest(name: PermissionName) {
     message: status && { text: t(`permissions.request.${status}`), isFailure: status === 'failed' },
   };
 }
+
+export type PermissionRequest = ReturnType<typeof usePermissionRequest>;

@@ -56,16 +56,19 @@ export function describeAdaptiveLimit(
 ): string {
   const { adaptiveLimit, adaptiveOffsetBpm, limitBpm, isReduced } = settings;
   if (restingBpm === null) {
-    return adaptiveLimit
-      ? t(`settings.adaptive.${isReduced ? 'fallbackReduced' : 'fallback'}`, { limitBpm })
-      : t('settings.adaptive.unknown');
+    if (!adaptiveLimit) return t('settings.adaptive.unknown');
+    if (isReduced) return t('settings.adaptive.fallbackReduced');
+    return t('settings.adaptive.fallback', { limitBpm });
   }
-  const activeKey = isReduced ? 'activeReduced' : 'active';
-  return t(`settings.adaptive.${adaptiveLimit ? activeKey : 'preview'}`, {
+
+  const values = {
     restingBpm,
     offsetBpm: adaptiveOffsetBpm,
     limitBpm: getAdaptiveLimit(restingBpm, adaptiveOffsetBpm),
-  });
+  };
+  if (!adaptiveLimit) return t('settings.adaptive.preview', values);
+  if (isReduced) return t('settings.adaptive.activeReduced', values);
+  return t('settings.adaptive.active', values);
 }
 
 export type EscalationSettings = Pick<

@@ -7,7 +7,7 @@ import type { IconName } from '~/theme/icons';
 const NOTICE_STYLES = {
   failed: { icon: 'alert-circle-outline', tone: 'warning' },
   pending: { icon: 'time-outline', tone: 'info' },
-  thanked: { icon: 'checkmark-circle-outline', tone: 'accent' },
+  purchased: { icon: 'checkmark-circle-outline', tone: 'accent' },
 } satisfies Record<string, { icon: IconName; tone: Tone }>;
 
 type NoticeSource = Pick<TipState, 'outcome' | 'hasPendingPurchase'>;

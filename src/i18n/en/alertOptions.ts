@@ -21,7 +21,7 @@ export const alertOptions = {
   hysteresis: {
     title: 'Ignore brief dips',
     subtitle:
-      'Alerts still stop at once, but start over only after 30\u00A0s under your limit, or 5\u00A0bpm under it.',
+      'Fewer nudges when you hover around your limit. They start over only after 30 s under it, or 5 bpm below it.',
   },
   statusVibrations: {
     recovery: {

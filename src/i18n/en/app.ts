@@ -6,7 +6,7 @@ export const app = {
     outOfRange: { title: 'Watch not connected', body: 'Bring it closer and check Bluetooth.' },
     noWatch: { title: 'Watch not connected', body: 'Pair a Wear OS watch with this phone.' },
     appMissing: { title: 'Lento isn’t on your watch yet', body: 'Your watch does the measuring.' },
-    lastSync: 'Last synced {{age}}. Your watch works on its own and catches up later.',
+    lastSync: 'Last synced {{age}}. Your watch works on its own.',
   },
   install: {
     action: 'Install on watch',
@@ -22,10 +22,10 @@ export const app = {
     },
     writeFailed: {
       title: 'Couldn’t save on this phone',
-      body: 'Free up some space so that Lento can keep your changes.',
+      body: 'Free up some space to keep your changes.',
     },
-    dismiss: 'Dismiss',
   },
+  dismiss: 'Dismiss',
   crash: {
     title: 'Something went wrong',
     body: 'This screen couldn’t be shown. Your watch works on its own, and your log is still here.',

@@ -1,14 +1,13 @@
 export const health = {
   section: 'Health data',
   toggle: 'Save to Health Connect',
-  off: 'Share new heart rate readings with your other health apps',
-  requesting: 'Waiting for your permission',
-  waiting: 'New readings are saved about every {{interval}}',
+  off: 'Share new heart rate readings with your other health apps.',
+  requesting: 'Waiting for your permission…',
+  waiting: 'New readings are saved about every {{interval}}.',
   lastSaved: 'Last saved {{age}}',
   openSettings: 'Open Health Connect',
   openStoreListing: 'Get Health Connect',
   openFailed: 'That didn’t open. Look for Health Connect in your phone’s settings or Google Play.',
-  dismiss: 'Dismiss',
   dismissSpoken: 'Dismiss the Health Connect message',
   problems: {
     refused: {

@@ -8,20 +8,26 @@ export const permissions = {
   exactAlarms: { title: 'Alarms and reminders', reason: 'Saves battery between checks.' },
   steps: { title: 'Physical activity', reason: 'Tells Lento when you’re moving.' },
   status: { granted: 'Allowed', denied: 'Not allowed', blocked: 'Turned off' },
-  allow: 'Allow on watch',
-  allowNamed: 'Allow on watch: {{title}}',
+  allow: 'Allow',
+  allowSpoken: 'Allow on watch: {{title}}',
   request: {
     pending: 'Reaching your watch…',
     sent: 'Continue on your watch.',
     failed: 'Couldn’t reach your watch. Bring it closer and try again.',
   },
   banner: {
-    title: 'Your watch needs heart rate access',
-    body: 'Monitoring can’t start without it.',
+    heartRate: {
+      title: 'Your watch needs heart rate access',
+      body: 'Monitoring can’t start without it.',
+    },
+    steps: {
+      title: 'Your watch needs physical activity access',
+      body: 'Without it, Lento can’t tell when you’re moving.',
+    },
+    noSensor: {
+      title: 'No heart rate sensor',
+      body: 'Lento needs a watch that can measure heart rate.',
+    },
     action: 'Grant access',
-    stepsTitle: 'Steps access needed',
-    stepsBody: 'Without it, this has no effect.',
-    noSensorTitle: 'No heart rate sensor',
-    noSensorBody: 'Lento needs a watch that can measure heart rate.',
   },
 } as const;

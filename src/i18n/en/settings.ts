@@ -78,7 +78,6 @@ export const settings = {
     triggered: {
       title: 'Check sooner when I move',
       subtitle: 'Adds short checks when you take steps or get closer to your limit.',
-      permissionReason: 'Without it, Lento can’t tell when you move.',
     },
     note: 'Near or above your limit, your watch measures continuously in every mode.',
   },

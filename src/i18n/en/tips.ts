@@ -6,13 +6,13 @@ export const tips = {
   names: { tip_small: 'Small', tip_medium: 'Medium', tip_large: 'Large' },
   choiceSpoken: '{{name}} tip, {{price}}',
   listing: {
-    loading: 'Loading tips from Google Play',
+    loading: 'Loading tips from Google Play…',
     unavailable: 'Tips aren’t available on this phone right now.',
     failed: 'Google Play couldn’t be reached.',
   },
   retrySpoken: 'Try loading tips again',
   notices: {
-    thanked: { title: 'Thank you', body: 'Your tip helps to keep Lento free for everyone.' },
+    purchased: { title: 'Thank you', body: 'Your tip helps to keep Lento free for everyone.' },
     pending: {
       title: 'Your tip is pending',
       body: 'Google Play will finish it once your payment arrives.',

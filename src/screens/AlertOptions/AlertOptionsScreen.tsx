@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { PendingChangesBar } from '~/components/banners/PendingChangesBar';
+import { StorageProblemBar } from '~/components/banners/StorageProblemBar';
 import { SwitchRow } from '~/components/controls/SwitchRow';
 import { DetailScreen } from '~/components/layout/DetailScreen';
 import { ListSection } from '~/components/lists/ListSection';
 import { usePhoneRuntime, usePhoneState } from '~/state/phoneContext';
-import { PendingChangesBar } from '../Settings/PendingChangesBar';
 import { QuietHoursSection } from './QuietHoursSection';
 
 const STATUS_VIBRATION_NAMES = ['recovery', 'budget'] as const;
@@ -14,9 +15,15 @@ export function AlertOptionsScreen() {
   const { isAlarmEnabled, isHysteresisEnabled, statusVibrations } = usePhoneState(
     (state) => state.settings,
   );
+  const footer = (
+    <>
+      <PendingChangesBar />
+      <StorageProblemBar />
+    </>
+  );
 
   return (
-    <DetailScreen title={t('alertOptions.title')} footer={<PendingChangesBar />}>
+    <DetailScreen title={t('alertOptions.title')} footer={footer}>
       <QuietHoursSection />
       <ListSection title={t('alertOptions.sections.escalation')}>
         <SwitchRow

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '~/components/controls/Button';
-import { contentStyles } from '~/components/layout/contentStyles';
-import { Screen } from '~/components/layout/Screen';
+import { MAX_TITLE_SCALE } from '~/components/layout/ScreenHeader';
+import { ScrollScreen } from '~/components/layout/ScrollScreen';
 import { IconBadge } from '~/components/lists/IconBadge';
 import { AppText } from '~/components/primitives/AppText';
 import { spacing } from '~/theme/tokens';
@@ -11,25 +11,27 @@ import { spacing } from '~/theme/tokens';
 export function CrashScreen({ onRetry }: { onRetry: () => void }) {
   const { t } = useTranslation();
   return (
-    <Screen>
-      <ScrollView contentContainerStyle={[contentStyles.column, styles.content]}>
-        <View style={styles.message}>
-          <IconBadge icon="construct-outline" tone="warning" size={72} />
-          <AppText variant="value" role="heading" style={styles.text}>
-            {t('app.crash.title')}
-          </AppText>
-          <AppText color="textMuted" style={styles.text}>
-            {t('app.crash.body')}
-          </AppText>
-        </View>
-        <Button label={t('common.tryAgain')} onPress={onRetry} />
-      </ScrollView>
-    </Screen>
+    <ScrollScreen>
+      <View style={styles.message}>
+        <IconBadge icon="construct-outline" tone="warning" size={72} />
+        <AppText
+          variant="value"
+          role="heading"
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          style={styles.text}
+        >
+          {t('app.crash.title')}
+        </AppText>
+        <AppText color="textMuted" style={styles.text}>
+          {t('app.crash.body')}
+        </AppText>
+      </View>
+      <Button label={t('common.tryAgain')} onPress={onRetry} />
+    </ScrollScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
   message: {
     flexGrow: 1,
     alignItems: 'center',

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { StorageBanner } from '~/components/banners/StorageBanner';
+import { StorageProblemBar } from '~/components/banners/StorageProblemBar';
 import { ScreenHeader } from '~/components/layout/ScreenHeader';
 import { ScrollScreen } from '~/components/layout/ScrollScreen';
 import { AppText } from '~/components/primitives/AppText';
@@ -21,7 +21,7 @@ interface StepLayoutProps {
 
 export function StepLayout({ step, logo, title, body, action, children }: StepLayoutProps) {
   return (
-    <ScrollScreen header={<StepProgress step={step} />} footer={<StorageBanner />}>
+    <ScrollScreen header={<StepProgress step={step} />} footer={<StorageProblemBar />}>
       <View>
         {logo && <View style={styles.logo}>{logo}</View>}
         <ScreenHeader title={title} />

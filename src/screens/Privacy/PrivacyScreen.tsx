@@ -8,7 +8,7 @@ const TOPICS = [
   { name: 'storage', icon: 'lock-closed-outline' },
   { name: 'link', icon: 'bluetooth-outline' },
   { name: 'health', icon: 'heart-outline' },
-  { name: 'tips', icon: 'cafe-outline' },
+  { name: 'tips', icon: 'gift-outline' },
   { name: 'control', icon: 'share-outline' },
 ] as const;
 

@@ -17,7 +17,6 @@ export function ActivitySection() {
       <StepsSwitchRow
         title={t('settings.activity.title')}
         subtitle={t('settings.activity.subtitle')}
-        permissionReason={t('permissions.banner.stepsBody')}
         value={activityAware}
         onChange={(isOn) => updateSettings({ activityAware: isOn })}
       />

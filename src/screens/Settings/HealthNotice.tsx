@@ -22,7 +22,7 @@ export function HealthNotice({ problem }: { problem: HealthProblem }) {
       {linkLabel !== null && <Button label={linkLabel} onPress={runAction} />}
       {status === 'failed' && <ActionMessage text={t('health.openFailed')} isFailure />}
       <TextButton
-        label={t('health.dismiss')}
+        label={t('app.dismiss')}
         spokenLabel={t('health.dismissSpoken')}
         onPress={healthSync.dismissProblem}
       />

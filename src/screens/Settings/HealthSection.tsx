@@ -1,26 +1,24 @@
 import { useStore } from 'zustand';
 import { SwitchRow } from '~/components/controls/SwitchRow';
-import { ListGroup } from '~/components/lists/ListGroup';
-import { SectionHeader } from '~/components/lists/SectionHeader';
+import { ListSection } from '~/components/lists/ListSection';
 import { MS_PER_MIN } from '~/domain/time';
 import { presentHealthSubtitle } from '~/features/health/presentation';
 import { useLocalizer } from '~/hooks/useLocalizer';
-import { useNow } from '~/hooks/useNow';
 import { usePhoneRuntime, usePhoneState } from '~/state/phoneContext';
+import { usePhoneNow } from '~/state/usePhoneNow';
 import { HealthNotice } from './HealthNotice';
 
 export function HealthSection() {
   const localizer = useLocalizer();
-  const { healthSync, services } = usePhoneRuntime();
+  const { healthSync } = usePhoneRuntime();
   const isEnabled = usePhoneState((state) => state.settings.healthSync);
   const { isRequesting, progress, problem } = useStore(healthSync.store);
   const lastWriteAt = progress?.lastWriteAt ?? null;
-  const nowTs = useNow(services.clock, lastWriteAt === null ? null : MS_PER_MIN).ts;
+  const nowTs = usePhoneNow(lastWriteAt === null ? null : MS_PER_MIN).ts;
 
   return (
     <>
-      <SectionHeader title={localizer.t('health.section')} />
-      <ListGroup>
+      <ListSection title={localizer.t('health.section')}>
         <SwitchRow
           title={localizer.t('health.toggle')}
           subtitle={presentHealthSubtitle(
@@ -31,7 +29,7 @@ export function HealthSection() {
           disabled={isRequesting}
           onChange={(isOn) => (isOn ? void healthSync.enableSync() : healthSync.disableSync())}
         />
-      </ListGroup>
+      </ListSection>
       {problem !== null && <HealthNotice problem={problem} />}
     </>
   );

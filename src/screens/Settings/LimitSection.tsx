@@ -3,8 +3,11 @@ import { SwitchRow } from '~/components/controls/SwitchRow';
 import { ListSection } from '~/components/lists/ListSection';
 import { describeAdaptiveLimit } from '~/features/settings/presentation';
 import { useNumericSetting } from '~/features/settings/useNumericSetting';
-import { useRestingBpm } from '~/features/settings/useRestingBpm';
-import { selectDayLimit, selectIsLimitReduced } from '~/features/today/daySelectors';
+import {
+  selectDayLimit,
+  selectIsLimitReduced,
+  selectRestingBpm,
+} from '~/features/today/daySelectors';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { usePhoneRuntime, usePhoneState } from '~/state/phoneContext';
 import { ReducedLimitNotice } from './ReducedLimitNotice';
@@ -16,7 +19,7 @@ export function LimitSection() {
   const adaptiveLimit = usePhoneState((state) => state.settings.adaptiveLimit);
   const limit = useNumericSetting('limitBpm');
   const offset = useNumericSetting('adaptiveOffsetBpm');
-  const restingBpm = useRestingBpm();
+  const restingBpm = usePhoneState(selectRestingBpm);
   const isReduced = usePhoneState(selectIsLimitReduced);
   const dayLimit = usePhoneState(selectDayLimit);
   const hasRestingRate = restingBpm !== null;

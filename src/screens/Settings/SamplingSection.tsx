@@ -26,7 +26,6 @@ export function SamplingSection() {
       <StepsSwitchRow
         title={t('settings.sampling.triggered.title')}
         subtitle={t('settings.sampling.triggered.subtitle')}
-        permissionReason={t('settings.sampling.triggered.permissionReason')}
         value={isTriggered}
         onChange={(isOn) => updateSettings({ isTriggeredSamplingEnabled: isOn })}
       />

@@ -1,3 +1,4 @@
+import { PendingChangesBar } from '~/components/banners/PendingChangesBar';
 import { ScrollScreen } from '~/components/layout/ScrollScreen';
 import { AboutSection } from './AboutSection';
 import { ActivitySection } from './ActivitySection';
@@ -6,7 +7,6 @@ import { EscalationSection } from './EscalationSection';
 import { HealthSection } from './HealthSection';
 import { LimitSection } from './LimitSection';
 import { OutputSection } from './OutputSection';
-import { PendingChangesBar } from './PendingChangesBar';
 import { PermissionsSection } from './PermissionsSection';
 import { SamplingSection } from './SamplingSection';
 import { SettingsHeader } from './SettingsHeader';

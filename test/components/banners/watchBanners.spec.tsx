@@ -1,6 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createTestPair } from '../../support/createTestPair';
-import { pressControl } from '../../support/phoneActions';
+import { deliverMessages, pressControl } from '../../support/phoneActions';
 import { renderPhone } from '../../support/renderPhone';
 
 describe('ConnectionBanner', () => {
@@ -52,7 +52,7 @@ describe('WatchPermissionBanner', () => {
     await renderPhone(phone);
 
     await pressControl('button', 'Grant access');
-    await act(async () => timeline.advanceBy(1000));
+    await deliverMessages(timeline);
 
     expect(watch.services.permissions.getStatuses().heartRate).toBe('granted');
   });

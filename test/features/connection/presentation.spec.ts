@@ -7,7 +7,7 @@ describe('presentConnection', () => {
   it.each(['outOfRange', 'noWatch'] as const)('gives the age of the last sync for %s', (status) => {
     expect(presentConnection(status, 7_200_000, localizer)).toMatchObject({
       title: 'Watch not connected',
-      body: 'Last synced 2 h ago. Your watch works on its own and catches up later.',
+      body: 'Last synced 2 h ago. Your watch works on its own.',
     });
   });
 

@@ -1,13 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import type { Settings } from '~/domain/settings';
-import { MS_PER_SEC } from '~/domain/time';
-import { createTestPair } from '../../support/createTestPair';
-import { pressControl } from '../../support/phoneActions';
-import { renderPhone } from '../../support/renderPhone';
+import { deliverMessages, pressControl } from '../../support/phoneActions';
+import { renderSettings } from '../../support/renderSettings';
 
 async function renderAlertOptions(settings: Partial<Settings> = {}) {
-  const pair = createTestPair(settings, { isRunning: false });
-  await renderPhone(pair.phone, { tab: 'Settings' });
+  const pair = await renderSettings(settings);
   await pressControl('button', 'Gentler alerts');
   return pair;
 }
@@ -23,7 +20,7 @@ describe('the switches', () => {
     const { watch, timeline } = await renderAlertOptions();
 
     await pressControl('switch', name);
-    await act(async () => timeline.advanceBy(MS_PER_SEC));
+    await deliverMessages(timeline);
 
     expect(watch.getState().settings).toMatchObject(expectedSettings);
   });
@@ -35,6 +32,15 @@ describe('the switches', () => {
     await pressControl('switch', 'Nudges only');
 
     expect(screen.getByText('Changes waiting for your watch')).toBeOnTheScreen();
+  });
+
+  it('report a failed write', async () => {
+    const { phone } = await renderAlertOptions();
+    phone.services.storage.setWritesFailing(true);
+
+    await pressControl('switch', 'Nudges only');
+
+    expect(screen.getByText('Couldn’t save on this phone')).toBeOnTheScreen();
   });
 });
 

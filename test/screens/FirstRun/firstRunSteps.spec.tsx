@@ -1,7 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import type { Simulation } from '../../../dev/simulation';
 import { createFreshPair } from '../../support/createTestPair';
-import { getSlider, pressAndroidBack, pressControl } from '../../support/phoneActions';
+import {
+  deliverMessages,
+  getSlider,
+  pressAndroidBack,
+  pressControl,
+} from '../../support/phoneActions';
 import { renderPhone } from '../../support/renderPhone';
 
 const TO_WATCH_CHECK = ['I understand'];
@@ -70,8 +75,8 @@ describe('the permissions', () => {
 
     await pressControl('button', 'Allow on watch: Heart rate');
     watch.services.display.setScreenState('on');
-    await act(async () => timeline.advanceBy(1000));
-    await act(async () => timeline.advanceBy(1000));
+    await deliverMessages(timeline);
+    await deliverMessages(timeline);
 
     expect(screen.getAllByText('Allowed')).toHaveLength(4);
   });
@@ -103,7 +108,7 @@ describe('the limit', () => {
     await renderFirstRun(pair, TO_END_WITHOUT_WATCH);
 
     act(() => pair.link.setStatus('connected'));
-    await act(async () => pair.timeline.advanceBy(1000));
+    await deliverMessages(pair.timeline);
 
     expect(pair.watch.getState().settings.limitBpm).toBe(85);
   });

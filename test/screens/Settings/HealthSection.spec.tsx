@@ -1,16 +1,15 @@
 import { screen } from '@testing-library/react-native';
-import { HealthSection } from '~/screens/Settings/HealthSection';
 import type { HealthOutcome } from '../../../dev/health-fake';
 import { createTestPair } from '../../support/createTestPair';
 import { pressControl } from '../../support/phoneActions';
-import { renderSection } from '../../support/renderSection';
+import { renderPhone } from '../../support/renderPhone';
 
 const TOGGLE_NAME = 'Save to Health Connect';
 
 async function turnOnToggle(outcome: HealthOutcome) {
   const { phone } = createTestPair();
   phone.services.healthStore.setOutcome(outcome);
-  await renderSection(phone, <HealthSection />);
+  await renderPhone(phone, { tab: 'Settings' });
   await pressControl('switch', TOGGLE_NAME);
   return phone.services.healthStore;
 }

@@ -1,109 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import type { Settings } from '~/domain/settings';
-import type { WatchPermissions } from '~/domain/status';
-import { createTestPair } from '../../support/createTestPair';
-import { dragSlider, getSlider, pressControl, setSlider } from '../../support/phoneActions';
-import { renderPhone } from '../../support/renderPhone';
-
-async function renderSettings(
-  settings: Partial<Settings> = {},
-  permissions: Partial<WatchPermissions> = {},
-) {
-  const pair = createTestPair(settings, { isRunning: false });
-  pair.watch.setPermissions(permissions);
-  pair.timeline.advanceBy(1000);
-  await renderPhone(pair.phone, { tab: 'Settings' });
-
-  const sentTopics: string[] = [];
-  pair.link.onSend(({ topic }) => sentTopics.push(topic));
-  return {
-    ...pair,
-    sentTopics,
-    getSettings: () => pair.phone.runtime.store.getState().settings,
-    deliverMessages: () => act(async () => pair.timeline.advanceBy(1000)),
-  };
-}
-
-describe('numeric settings', () => {
-  it.each([
-    ['Heart rate limit', 'limitBpm', 90],
-    ['Above resting rate', 'adaptiveOffsetBpm', 25],
-    ['Wait before the first nudge', 'delaySec', 30],
-    ['Time between nudges', 'nudgeIntervalSec', 120],
-    ['Nudges before the alarm', 'nudgesBeforeAlarm', 5],
-    ['Snooze length', 'snoozeMin', 20],
-    ['Time above your limit', 'dailyBudgetMin', 0],
-    ['Extra margin', 'activityMarginBpm', 15],
-    ['Extra wait', 'activityExtraDelaySec', 45],
-  ] as const)('saves "%s" as %s', async (label, name, value) => {
-    const { getSettings } = await renderSettings({ adaptiveLimit: true, activityAware: true });
-
-    setSlider(label, value);
-
-    expect(getSettings()[name]).toBe(value);
-  });
-
-  it.each([
-    ['Decrease Heart rate limit', 99],
-    ['Increase Heart rate limit', 101],
-  ])('steps by one with "%s"', async (buttonName, expectedLimitBpm) => {
-    const { getSettings } = await renderSettings({ limitBpm: 100 });
-
-    await pressControl('button', buttonName);
-
-    expect(getSettings().limitBpm).toBe(expectedLimitBpm);
-  });
-
-  it('previews a drag without syncing it', async () => {
-    const { sentTopics } = await renderSettings();
-
-    dragSlider('Nudges before the alarm', [4, 5, 6]);
-
-    expect(screen.getByText(/you get 6 nudges/)).toBeVisible();
-    expect(sentTopics).toEqual([]);
-  });
-
-  it('syncs a drag once, on release', async () => {
-    const { sentTopics } = await renderSettings();
-    const releaseSlider = dragSlider('Heart rate limit', [98, 95, 90]);
-
-    releaseSlider();
-
-    expect(sentTopics).toEqual(['settings:update']);
-  });
-
-  it('syncs a hold once, on release', async () => {
-    const { sentTopics, getSettings } = await renderSettings({ limitBpm: 100 });
-    const button = screen.getByRole('button', { name: 'Increase Heart rate limit' });
-
-    fireEvent(button, 'longPress');
-    act(() => jest.advanceTimersByTime(100));
-    act(() => jest.advanceTimersByTime(100));
-    fireEvent(button, 'pressOut');
-
-    expect(getSettings().limitBpm).toBe(102);
-    expect(sentTopics).toEqual(['settings:update']);
-  });
-
-  it('saves a change that a screen reader makes without a drag', async () => {
-    const { getSettings } = await renderSettings();
-
-    fireEvent(getSlider('Snooze length'), 'RNCSliderValueChange', { nativeEvent: { value: 13 } });
-
-    expect(getSettings().snoozeMin).toBe(13);
-  });
-
-  it('shows a later change from the watch after a drag', async () => {
-    const { watch, deliverMessages } = await renderSettings();
-    setSlider('Snooze length', 20);
-    await deliverMessages();
-
-    watch.runtime.updateSettings({ snoozeMin: 5 });
-    await deliverMessages();
-
-    expect(getSlider('Snooze length')).toHaveAccessibilityValue({ text: '5 min' });
-  });
-});
+import { deliverMessages, getSlider, pressControl, setSlider } from '../../support/phoneActions';
+import { renderSettings } from '../../support/renderSettings';
 
 describe('choices', () => {
   it('sets the output of the alarm separately from that of nudges', async () => {
@@ -115,11 +12,17 @@ describe('choices', () => {
     expect(getSettings()).toMatchObject({ nudgeOutput: 'vibrate', alarmOutput: 'both' });
   });
 
+  it('hides the alarm rows when the alarm is disabled', async () => {
+    await renderSettings({ isAlarmEnabled: false });
+
+    expect(screen.queryByText(/^(Nudges before the alarm|Alarm with)$/)).toBeNull();
+  });
+
   it('says where "Try it" played', async () => {
-    const { deliverMessages } = await renderSettings();
+    const { timeline } = await renderSettings();
 
     await pressControl('button', 'Try it: nudge');
-    await deliverMessages();
+    await deliverMessages(timeline);
 
     expect(screen.getByText('Played on your phone and watch.')).toBeVisible();
   });
@@ -150,14 +53,17 @@ describe('watch permissions', () => {
     );
   });
 
-  it('requests steps when activity awareness is turned on', async () => {
-    const { watch, deliverMessages } = await renderSettings({}, { steps: 'denied' });
+  it.each(['Allow more when I’m moving', 'Check sooner when I move'])(
+    'requests steps when "%s" is turned on',
+    async (name) => {
+      const { watch, timeline } = await renderSettings({}, { steps: 'denied' });
 
-    await pressControl('switch', 'Allow more when I’m moving');
-    await deliverMessages();
+      await pressControl('switch', name);
+      await deliverMessages(timeline);
 
-    expect(watch.services.permissions.getStatuses().steps).toBe('granted');
-  });
+      expect(watch.services.permissions.getStatuses().steps).toBe('granted');
+    },
+  );
 
   it('does not open the watch app when steps are already granted', async () => {
     const { phone } = await renderSettings();
@@ -170,7 +76,7 @@ describe('watch permissions', () => {
   it('says that activity awareness needs steps', async () => {
     await renderSettings({ activityAware: true }, { steps: 'blocked' });
 
-    expect(screen.getByText('Steps access needed')).toBeVisible();
+    expect(screen.getByText('Your watch needs physical activity access')).toBeVisible();
   });
 });
 
@@ -189,13 +95,41 @@ describe('a change while the watch is out of range', () => {
   });
 
   it('is shown as up to date after reconnecting', async () => {
-    const { link, deliverMessages } = await changeLimitOutOfRange();
+    const { link, timeline } = await changeLimitOutOfRange();
 
     act(() => link.setStatus('connected'));
-    await deliverMessages();
+    await deliverMessages(timeline);
 
     expect(screen.queryByText('Changes waiting for your watch')).toBeNull();
     expect(screen.getByText('Up to date on your watch')).toBeVisible();
+  });
+});
+
+describe('on a low day', () => {
+  it.each(['Low day: 90 bpm', 'Low day: 15 min', /^Above 90 for 10 s/])(
+    'states %s',
+    async (text) => {
+      await renderSettings({ reducedLimitDate: '2027-01-09' });
+
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    },
+  );
+
+  it('keeps the usual limit on its slider', async () => {
+    await renderSettings({ reducedLimitDate: '2027-01-09' });
+
+    expect(getSlider('Heart rate limit')).toHaveAccessibilityValue({ text: '100 bpm' });
+  });
+});
+
+describe('triggered sampling', () => {
+  it('is enabled on the watch by its switch', async () => {
+    const { watch, timeline } = await renderSettings();
+
+    await pressControl('switch', 'Check sooner when I move');
+    await deliverMessages(timeline);
+
+    expect(watch.getState().settings.isTriggeredSamplingEnabled).toBe(true);
   });
 });
 

@@ -1,16 +1,15 @@
 import { screen } from '@testing-library/react-native';
-import { SupportSection } from '~/screens/Settings/SupportSection';
 import type { TipBilling } from '~/services/tips/tipBilling';
 import { createTestPair } from '../../support/createTestPair';
 import { pressControl } from '../../support/phoneActions';
-import { renderSection } from '../../support/renderSection';
+import { renderPhone } from '../../support/renderPhone';
 
 const SMALL_TIP = 'Small tip, £1.99';
 
 async function renderSupport(billingOverrides: Partial<TipBilling> = {}) {
   const { phone } = createTestPair();
   const tipBilling = Object.assign(phone.services.tipBilling, billingOverrides);
-  await renderSection(phone, <SupportSection />);
+  await renderPhone(phone, { tab: 'Settings' });
   return tipBilling;
 }
 
@@ -20,7 +19,7 @@ describe('SupportSection', () => {
   it('says that tips are loading', async () => {
     await renderSupport({ listTips: createPendingPromise });
 
-    expect(screen.getByText('Loading tips from Google Play')).toBeOnTheScreen();
+    expect(screen.getByText('Loading tips from Google Play…')).toBeOnTheScreen();
   });
 
   it('says that tips are unavailable', async () => {
