@@ -1,5 +1,6 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useColors } from '~/hooks/useColors';
+import { insertNoBreakSpaces } from '~/i18n/noBreakSpaces';
 import type { ColorRole } from '~/theme/colors';
 import { fontFamilies, textVariants, type FontWeight, type TextVariant } from '~/theme/typography';
 
@@ -17,6 +18,7 @@ export function AppText({
   color = 'text',
   'aria-live': liveRegion,
   style,
+  children,
   ...textProps
 }: AppTextProps) {
   const colors = useColors();
@@ -32,7 +34,9 @@ export function AppText({
         { color: colors[color] },
         style,
       ]}
-    />
+    >
+      {typeof children === 'string' ? insertNoBreakSpaces(children) : children}
+    </Text>
   );
 }
 
