@@ -3,6 +3,7 @@ export interface TileContent {
   /** In quiet time, two lines and an icon that replace the title. */
   quietNotice?: { title: string; detail: string };
   bpmText: string;
+  /** Empty without a reading. */
   unitText: string;
   statusText: string;
   statusColor: string;

@@ -40,6 +40,7 @@ describe('presentTile', () => {
   it('shows no rate, phase or budget in the stale version', () => {
     expect(presentTile(createSource({ phase: 'alarm' }), localizer).stale).toMatchObject({
       bpmText: '– –',
+      unitText: '',
       statusText: 'Out of date',
       statusSuffix: '',
       budgetFraction: null,
@@ -118,6 +119,12 @@ describe('presentComplication', () => {
       text: '117',
       rangeValue: 100,
     });
+  });
+
+  it.each(['current', 'stale'] as const)('says Off in the %s version', (version) => {
+    const snapshot = presentComplication(createSource({ phase: 'off' }), localizer);
+
+    expect(snapshot[version].text).toBe('Off');
   });
 
   it('shows no rate in the stale version', () => {

@@ -4,7 +4,7 @@ import type { ComplicationContent, Snapshot, TileContent } from '../../services/
 import { presentSnapshot, type SurfaceSource, type SurfaceView } from './surfaceView';
 
 function formatBpm({ reading }: SurfaceView, { t }: Localizer): string {
-  return reading === null ? t('surfaces.noValue') : String(reading.bpm);
+  return reading === null ? t('watch.live.bpmPlaceholder') : String(reading.bpm);
 }
 
 function describeReading({ label, reading }: SurfaceView, { t, formatTime }: Localizer): string {
@@ -53,7 +53,7 @@ export function presentTile(source: SurfaceSource, localizer: Localizer): Snapsh
     return {
       quietNotice: presentQuietNotice(view, localizer),
       bpmText: formatBpm(view, localizer),
-      unitText: t('common.bpm'),
+      unitText: view.reading === null ? '' : t('common.bpm'),
       statusText: view.label,
       statusColor: watchColors[TONE_ROLES[view.tone].text],
       statusSuffix:
@@ -71,14 +71,13 @@ export function presentComplication(
   source: SurfaceSource,
   localizer: Localizer,
 ): Snapshot<ComplicationContent> {
-  const { effectiveLimit } = source.monitor;
+  const { t } = localizer;
+  const { phase, effectiveLimit } = source.monitor;
   return presentSnapshot(source, localizer, (view) => ({
-    text: formatBpm(view, localizer),
+    text: phase === 'off' ? t('monitor.status.off') : formatBpm(view, localizer),
     quietTitle: presentQuietNotice(view, localizer)?.title,
     rangeValue: Math.min(view.reading?.bpm ?? 0, effectiveLimit),
     rangeMax: effectiveLimit,
-    description: localizer.t('surfaces.complicationDescription', {
-      state: describeState(view, localizer),
-    }),
+    description: t('surfaces.complicationDescription', { state: describeState(view, localizer) }),
   }));
 }
