@@ -1,5 +1,4 @@
 export const surfaces = {
-  noValue: '– –',
   readingTime: ' · {{time}}',
   tapToOpen: 'Tap to open',
   tapToResume: 'Tap to resume',

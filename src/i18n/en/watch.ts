@@ -4,7 +4,7 @@ export const watch = {
     start: 'Start',
     stop: 'Stop',
     snooze: 'Snooze',
-    snoozeHint: 'Tap to\nsnooze',
+    snoozeHint: 'Tap to snooze',
     bpmPlaceholder: '– –',
     noBpm: 'No heart rate shown',
     limit: 'bpm · limit {{limit}}',

@@ -103,7 +103,7 @@ describe('the dial', () => {
     expect(screen.getByText('1 min ago · limit 100')).toBeOnTheScreen();
   });
 
-  it('names a storage problem and keeps alerting', async () => {
+  it('names a storage problem beside the state', async () => {
     const watch = createTestWatch();
     await renderWatch(watch);
     watch.services.storage.setWritesFailing(true);

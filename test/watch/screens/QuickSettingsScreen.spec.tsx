@@ -89,6 +89,13 @@ describe('More on phone', () => {
     await fireEventAsync.press(screen.getByRole('button', { name: 'More on phone' }));
 
     expect(watch.services.remoteLauncher.openedScreens).toEqual(['settings']);
+  });
+
+  it('says to continue on a connected phone', async () => {
+    await renderWatch(createTestPair().watch, { page: 'quickSettings' });
+
+    await fireEventAsync.press(screen.getByRole('button', { name: 'More on phone' }));
+
     expect(screen.getByText('Continue on your phone')).toBeOnTheScreen();
   });
 

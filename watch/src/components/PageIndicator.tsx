@@ -18,7 +18,7 @@ export function PageIndicator({ pageCount, selectedIndex }: PageIndicatorProps) 
       accessible
       role="img"
       aria-label={t('watch.pageIndicator', { pageNumber: selectedIndex + 1, pageCount })}
-      style={[styles.indicator, { backgroundColor: colors.background }]}
+      style={styles.indicator}
     >
       {Array.from({ length: pageCount }, (_, index) => (
         <View
@@ -37,12 +37,10 @@ export function PageIndicator({ pageCount, selectedIndex }: PageIndicatorProps) 
 const styles = StyleSheet.create({
   indicator: {
     position: 'absolute',
-    bottom: 2,
+    bottom: DOT_SIZE_DP,
     alignSelf: 'center',
     flexDirection: 'row',
     gap: spacing.xxs,
-    padding: 3,
-    borderRadius: radii.round,
     pointerEvents: 'none',
   },
   dot: { width: DOT_SIZE_DP, height: DOT_SIZE_DP, borderRadius: radii.round },

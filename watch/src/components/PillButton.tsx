@@ -1,10 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type PressableProps } from 'react-native';
 import { Icon } from '~/components/primitives/Icon';
 import { Touchable } from '~/components/primitives/Touchable';
 import { useColors } from '~/hooks/useColors';
 import type { ColorRole } from '~/theme/colors';
 import type { IconName } from '~/theme/icons';
-import { radii, spacing } from '~/theme/tokens';
+import { MIN_TOUCH_TARGET_DP, radii, spacing } from '~/theme/tokens';
 import { useScreenScale } from '../hooks/useDiameter';
 import { WatchText, type WatchTextVariant } from './WatchText';
 
@@ -15,15 +15,14 @@ const ICON_SIZE_DP = 14;
 const VARIANT_ROLES = {
   primary: { background: 'accent', text: 'onAccent' },
   neutral: { background: 'surfaceMuted', text: 'text' },
+  info: { background: 'infoContainer', text: 'info' },
 } satisfies Record<string, { background: ColorRole; text: ColorRole }>;
 
-interface PillButtonProps {
+interface PillButtonProps extends Omit<PressableProps, 'children' | 'style'> {
   label: string;
   icon?: IconName;
   variant?: keyof typeof VARIANT_ROLES;
   textVariant?: WatchTextVariant;
-  disabled?: boolean;
-  onPress?: () => void;
 }
 
 /** Drawn smaller than its touch target, so that it fits near the edge of the round screen. */
@@ -32,15 +31,18 @@ export function PillButton({
   icon,
   variant = 'primary',
   textVariant = 'label',
-  disabled,
-  onPress,
+  ...pressableProps
 }: PillButtonProps) {
   const colors = useColors();
   const scale = useScreenScale();
   const minSize = { minWidth: MIN_WIDTH_DP * scale, minHeight: MIN_HEIGHT_DP * scale };
   const { background, text } = VARIANT_ROLES[variant];
   return (
-    <Touchable aria-label={label} disabled={disabled} onPress={onPress} style={styles.target}>
+    <Touchable
+      {...pressableProps}
+      aria-label={label}
+      style={[styles.target, { minHeight: MIN_TOUCH_TARGET_DP * scale }]}
+    >
       <View style={[styles.pill, minSize, { backgroundColor: colors[background] }]}>
         {icon && <Icon name={icon} size={ICON_SIZE_DP * scale} color={text} />}
         <WatchText variant={textVariant} weight="semibold" color={text}>

@@ -10,7 +10,7 @@ import { WatchText } from './WatchText';
 const ICON_SIZE_DP = 22;
 
 interface PromptProps {
-  icon?: IconName;
+  icon: IconName;
   iconColor?: ColorRole;
   title?: string;
   message: string;
@@ -24,7 +24,7 @@ export function Prompt({ icon, iconColor = 'accent', title, message, children }:
   const scale = useScreenScale();
   return (
     <View style={[styles.prompt, { minHeight }]}>
-      {icon && <Icon name={icon} size={ICON_SIZE_DP * scale} color={iconColor} />}
+      <Icon name={icon} size={ICON_SIZE_DP * scale} color={iconColor} />
       <View accessible aria-live="polite" style={styles.texts}>
         {title !== undefined && (
           <WatchText variant="label" role="heading">
@@ -43,7 +43,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: '9%',
-    paddingVertical: spacing.sm,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
   },
   texts: { gap: spacing.xxs, paddingVertical: spacing.xxs },
 });

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, type FlatList } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { spacing } from '~/theme/tokens';
+import { BottomFade } from '../../components/BottomFade';
 import { Prompt } from '../../components/Prompt';
 import { ScrollIndicator } from '../../components/ScrollIndicator';
-import { usePageScroll } from '../../components/usePageScroll';
 import { WatchText } from '../../components/WatchText';
 import { useScreenScale } from '../../hooks/useDiameter';
+import { usePageScroll } from '../../hooks/usePageScroll';
 import { useVisibleState } from '../../state/useVisibleState';
 import { DayLogHeader } from './DayLogHeader';
 import { EdgeScaledRow } from './EdgeScaledRow';
@@ -62,6 +63,7 @@ export function DayLogScreen({ isSelected }: { isSelected: boolean }) {
           </EdgeScaledRow>
         )}
       />
+      {maxOffset > 0 && <BottomFade />}
       {maxOffset > 0 && <ScrollIndicator offset={offset} maxOffset={maxOffset} />}
     </>
   );

@@ -8,9 +8,13 @@ import { useLocalizer } from '~/hooks/useLocalizer';
 import { TONE_ROLES } from '~/theme/colors';
 import { radii, spacing } from '~/theme/tokens';
 import { WatchText } from '../../components/WatchText';
+import { useScreenScale } from '../../hooks/useDiameter';
+
+const ICON_SIZE_DP = 16;
 
 export const EventChip = memo(function EventChip({ event }: { event: Stored<MonitorEvent> }) {
   const colors = useColors();
+  const scale = useScreenScale();
   const view = presentEvent(event, useLocalizer());
   return (
     <View
@@ -18,7 +22,7 @@ export const EventChip = memo(function EventChip({ event }: { event: Stored<Moni
       aria-label={getSpokenEventLabel(view)}
       style={[styles.chip, { backgroundColor: colors.surfaceMuted }]}
     >
-      <Icon name={view.icon} size={16} color={TONE_ROLES[view.tone].text} />
+      <Icon name={view.icon} size={ICON_SIZE_DP * scale} color={TONE_ROLES[view.tone].text} />
       <View style={styles.texts}>
         <WatchText weight="semibold">{view.shortLabel}</WatchText>
         <WatchText variant="detail" color="textMuted">

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '~/components/primitives/Touchable';
 import { isAlerting, isEscalating } from '~/domain/status';
-import { MIN_TOUCH_TARGET_DP } from '~/theme/tokens';
 import { PillButton } from '../../components/PillButton';
 import { WatchText } from '../../components/WatchText';
 import { useVisibleState } from '../../state/useVisibleState';
@@ -32,7 +31,7 @@ export function LiveDial() {
       )}
       {isAlerting(phase) ? (
         <View style={[styles.action, styles.snoozeHint]}>
-          <WatchText weight="semibold" color="alert">
+          <WatchText weight="semibold" color="info">
             {t('watch.live.snoozeHint')}
           </WatchText>
         </View>
@@ -51,12 +50,6 @@ export function LiveDial() {
 
 const styles = StyleSheet.create({
   dial: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  action: {
-    position: 'absolute',
-    bottom: '4%',
-    height: '25%',
-    minHeight: MIN_TOUCH_TARGET_DP,
-    justifyContent: 'center',
-  },
+  action: { position: 'absolute', bottom: '4%', height: '25%', justifyContent: 'center' },
   snoozeHint: { pointerEvents: 'none' },
 });

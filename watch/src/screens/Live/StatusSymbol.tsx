@@ -18,12 +18,11 @@ interface StatusSymbolProps {
 /** The dial has no free line, so quiet time or a storage problem is named in place of the icon. */
 export function StatusSymbol({ icon, color, isQuiet }: StatusSymbolProps) {
   const { t } = useTranslation();
-  const scale = useScreenScale();
+  const iconSize = ICON_SIZE_DP * useScreenScale();
   const storageProblem = useVisibleState((state) => state.storageProblem);
 
   if (isQuiet) return <QuietLabel text={t('monitor.status.quiet')} />;
-  if (storageProblem === null)
-    return <Icon name={icon} size={ICON_SIZE_DP * scale} color={color} />;
+  if (storageProblem === null) return <Icon name={icon} size={iconSize} color={color} />;
   return (
     <WatchText variant="detail" color="warningText">
       {t(`watch.storage.${storageProblem}.tag`)}

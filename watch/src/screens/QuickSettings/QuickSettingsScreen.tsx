@@ -52,12 +52,5 @@ export function QuickSettingsScreen({ isSelected }: { isSelected: boolean }) {
 }
 
 const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    justifyContent: 'space-between',
-    gap: 2,
-    paddingTop: '17%',
-    paddingBottom: '10%',
-    paddingHorizontal: '7.5%',
-  },
+  content: { paddingTop: '16%', paddingBottom: '14%', paddingHorizontal: '7.5%' },
 });

@@ -4,10 +4,11 @@ import { Touchable } from '~/components/primitives/Touchable';
 import { createMute, presentQuietTime } from '~/features/monitor/quietTime';
 import { useColors } from '~/hooks/useColors';
 import { useLocalizer } from '~/hooks/useLocalizer';
-import { radii, spacing } from '~/theme/tokens';
+import { MIN_TOUCH_TARGET_DP, radii, spacing } from '~/theme/tokens';
 import { PillButton } from '../../components/PillButton';
 import { QuietLabel } from '../../components/QuietLabel';
 import { WatchText } from '../../components/WatchText';
+import { useScreenScale } from '../../hooks/useDiameter';
 import { useVisibleState } from '../../state/useVisibleState';
 import { useWatchRuntime } from '../../state/watchContext';
 
@@ -15,6 +16,7 @@ export function QuietTimeControls() {
   const localizer = useLocalizer();
   const { t } = localizer;
   const colors = useColors();
+  const minHeight = MIN_TOUCH_TARGET_DP * useScreenScale();
   const { updateSettings, services } = useWatchRuntime();
   // `quietUntil` is selected so that the start and the end of quiet time cause a render.
   const { settings } = useVisibleState(
@@ -37,7 +39,7 @@ export function QuietTimeControls() {
             key={durationHours}
             aria-label={label}
             onPress={() => updateSettings(createMute(durationHours, services.clock.getNow()))}
-            style={[styles.option, { backgroundColor: colors.accentContainer }]}
+            style={[styles.option, { minHeight, backgroundColor: colors.accentContainer }]}
           >
             <WatchText variant="label" color="accent">
               {t('common.hours', { count: durationHours })}
@@ -48,6 +50,7 @@ export function QuietTimeControls() {
       {current && (
         <PillButton
           label={current.endLabel}
+          variant="info"
           textVariant="detail"
           onPress={() => updateSettings(current.endChanges)}
         />
@@ -57,7 +60,7 @@ export function QuietTimeControls() {
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.xxs, paddingTop: spacing.sm, paddingBottom: 2 },
+  section: { gap: spacing.xxs, paddingTop: spacing.md, paddingBottom: spacing.xxs },
   options: { flexDirection: 'row', gap: spacing.xs },
   option: { flex: 1, alignItems: 'center', borderRadius: radii.round },
 });

@@ -11,12 +11,16 @@ import {
   selectDayLimitSource,
   type QuickSettingName,
 } from '../../features/quickSettings/presentation';
+import { useScreenScale } from '../../hooks/useDiameter';
 import { useVisibleState } from '../../state/useVisibleState';
 import { useWatchRuntime } from '../../state/watchContext';
+
+const ROW_HEIGHT_DP = 51;
 
 /** Saves on release, so that the values passed during a hold neither alert nor sync. */
 export function SettingStepper({ name }: { name: QuickSettingName }) {
   const localizer = useLocalizer();
+  const height = ROW_HEIGHT_DP * useScreenScale();
   const { updateSettings } = useWatchRuntime();
   const source = useVisibleState(useShallow(selectDayLimitSource));
   const [draftValue, setDraftValue] = useState<number | null>(null);
@@ -41,7 +45,7 @@ export function SettingStepper({ name }: { name: QuickSettingName }) {
   };
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, { height }]}>
       <StepperButton direction="decrease" {...buttonProps} />
       <View accessible aria-label={spokenLabel} aria-live="polite" style={styles.texts}>
         <WatchText variant="detail" color="textMuted">
@@ -64,6 +68,6 @@ export function SettingStepper({ name }: { name: QuickSettingName }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  // The adaptive limit's third line overflows upward, into the free top of the screen.
+  // The limit's third line overflows upward, into the free top of the screen.
   texts: { flex: 1, maxHeight: MIN_TOUCH_TARGET_DP, justifyContent: 'flex-end' },
 });
