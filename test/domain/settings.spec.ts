@@ -24,6 +24,15 @@ describe.each(NUMERIC_CASES)('%s', (name, defaultValue, min, max) => {
   });
 });
 
+describe('quietHours', () => {
+  it('accepts the times from 00:00 to 23:59 only', () => {
+    const isAccepted = (endMin) =>
+      settingsSchema.safeParse({ quietHours: { startMin: 600, endMin } }).success;
+
+    expect([-1, 0, 1439, 1440].filter(isAccepted)).toEqual([0, 1439]);
+  });
+});
+
 describe('the other settings', () => {
   it('default to Balanced and vibration, with every toggle off', () => {
     expect(DEFAULT_SETTINGS).toMatchObject({

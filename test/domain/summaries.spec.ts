@@ -1,5 +1,14 @@
-import { rebuildSummary } from '~/domain/summaries';
+import { addSummaries, rebuildSummary } from '~/domain/summaries';
 import { createDailySummary, createReading } from '../support/sync/createTestLog';
+
+describe('addSummaries', () => {
+  it('adds the totals of two watches', () => {
+    const earlier = createDailySummary({ minutesAbove: 5, minutesMonitored: 60 });
+    const later = createDailySummary({ minutesAbove: 2, minutesMonitored: 30 });
+
+    expect(addSummaries(earlier, later)).toMatchObject({ minutesAbove: 7, minutesMonitored: 90 });
+  });
+});
 
 describe('rebuildSummary', () => {
   it.each([

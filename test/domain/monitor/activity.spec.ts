@@ -34,6 +34,16 @@ describe('activity', () => {
     },
   );
 
+  it('starts from steps that are counted long after Start', () => {
+    const monitor = createTestMonitor();
+    monitor.advanceSeconds(600);
+
+    monitor.dispatchAction({ type: 'steps', stepCount: 6 });
+    monitor.dispatchAction({ type: 'steps', stepCount: 6 });
+
+    expect(isActivityDetected(monitor.getState().activity)).toBe(true);
+  });
+
   it('is not ended by a few further steps', () => {
     const monitor = createTestMonitor();
     monitor.dispatchAction({ type: 'steps', stepCount: 12 });

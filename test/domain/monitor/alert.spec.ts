@@ -41,9 +41,9 @@ describe('escalation', () => {
     expect(monitor.eventTimes).toEqual(['nudge at 3', 'nudge at 18', 'alarm at 33']);
   });
 
-  it('nudges at its deadline when the sensor reports only on change', () => {
+  it.each([0, 4])('nudges at its deadline when the last reading is at %d s', (durationSec) => {
     const monitor = createTestMonitor();
-    monitor.simulateHeartRate({ bpm: 110 });
+    monitor.simulateHeartRate({ bpm: 110, durationSec });
 
     monitor.advanceSeconds(12);
 
@@ -203,6 +203,15 @@ describe('a change of the wall clock', () => {
     expect(monitor.getMonitorState().snoozeUntil).toBe(Date.parse('2027-01-09T11:01:10Z'));
   });
 
+  it('of less than 1 s leaves snoozeUntil as it is', () => {
+    const monitor = createSnoozedMonitor();
+
+    monitor.clock.startTs += 999;
+    monitor.dispatchAction({ type: 'deadline' });
+
+    expect(monitor.getMonitorState().snoozeUntil).toBe(Date.parse('2027-01-09T10:01:10Z'));
+  });
+
   it('moves aboveSince with the clock', () => {
     const monitor = createTestMonitor();
     monitor.simulateHeartRate({ bpm: 110, durationSec: 5 });
@@ -221,5 +230,15 @@ describe('with isAlarmEnabled off', () => {
     monitor.simulateHeartRate({ bpm: 110, durationSec: 140 });
 
     expect(monitor.eventTimes).toEqual(['nudge at 10', 'nudge at 70', 'nudge at 130']);
+  });
+
+  it('an alarm in progress gives way to a nudge one interval later', () => {
+    const monitor = createTestMonitor({ nudgesBeforeAlarm: 1 });
+    monitor.simulateHeartRate({ bpm: 110, durationSec: 100 });
+
+    monitor.updateSettings({ isAlarmEnabled: false });
+    monitor.simulateHeartRate({ bpm: 110, durationSec: 60 });
+
+    expect(monitor.eventTimes).toEqual(['nudge at 10', 'alarm at 70', 'nudge at 160']);
   });
 });

@@ -116,4 +116,13 @@ describe('the summary', () => {
 
     expect(monitor.getState().summary).toMatchObject(expected);
   });
+
+  it('stays the same object while nothing is monitored, so that it is not stored again', () => {
+    const monitor = createTestMonitor();
+    const { summary } = monitor.getState();
+
+    monitor.advanceSeconds(600);
+
+    expect(monitor.getState().summary).toBe(summary);
+  });
 });

@@ -33,6 +33,7 @@ describe('getQuietUntil', () => {
   it.each([
     { mutedUntil: '09T16:00', now: '09T12:00', expected: '09T16:00' },
     { mutedUntil: '09T16:00', now: '09T16:00', expected: null },
+    { mutedUntil: '09T16:00', now: '09T11:55', expected: '09T16:00' },
     { mutedUntil: '09T16:00', now: '09T11:54', expected: null },
     { mutedUntil: '09T23:00', now: '09T21:00', expected: '10T07:00' },
     { mutedUntil: '10T08:00', now: '10T06:00', expected: '10T08:00' },

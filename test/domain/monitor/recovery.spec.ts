@@ -65,6 +65,15 @@ describe('a recovery episode', () => {
     expect(monitor.episodes).toMatchObject([{ recoverySec: 100 }]);
   });
 
+  it('does not take "No reading" for the return under the limit', () => {
+    const monitor = createMonitorAfterExertion();
+    monitor.simulateHeartRate({ bpm: 95, durationSec: 40, accuracy: 'low' });
+
+    monitor.simulateHeartRate({ bpm: 95, durationSec: 60 });
+
+    expect(monitor.episodes).toMatchObject([{ peakRecoverySec: 100 }]);
+  });
+
   it('is discarded by Stop', () => {
     const monitor = createMonitorAfterExertion();
 

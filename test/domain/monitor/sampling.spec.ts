@@ -16,6 +16,20 @@ describe('windows', () => {
     ]);
   });
 
+  it('are counted from the latest Start', () => {
+    const monitor = createTestMonitor();
+    monitor.dispatchAction({ type: 'stop' });
+    monitor.advanceSeconds(50);
+
+    monitor.dispatchAction({ type: 'start' });
+    monitor.simulateHeartRate({ bpm: 70, durationSec: 140 });
+
+    expect(monitor.sensorPeriodsSec.slice(1)).toEqual([
+      [50, 65],
+      [170, 185],
+    ]);
+  });
+
   it('follow a change of the sampling mode', () => {
     const monitor = createTestMonitor({ samplingMode: 'saver' });
     monitor.simulateHeartRate({ bpm: 70, durationSec: 100 });
@@ -104,6 +118,26 @@ describe('continuous sampling', () => {
     monitor.simulateHeartRate({ bpm: 89, durationSec: 150 });
 
     expect(monitor.sensorPeriodsSec).toEqual([[0, 160]]);
+  });
+
+  it('ends at its deadline when the sensor reports only on change', () => {
+    const monitor = createTestMonitor({ samplingMode: 'saver' });
+    monitor.simulateHeartRate({ bpm: 90, durationSec: 40 });
+    monitor.simulateHeartRate({ bpm: 89, durationSec: 115 });
+
+    monitor.advanceSeconds(10);
+
+    expect(monitor.sensorPeriodsSec).toEqual([[0, 160]]);
+  });
+
+  it('lasts for 2 min after an alert that "No reading" had paused', () => {
+    const monitor = createTestMonitor({ samplingMode: 'saver' });
+    monitor.simulateHeartRate({ bpm: 110 });
+    monitor.simulateHeartRate({ bpm: 110, durationSec: 60, accuracy: 'low' });
+
+    monitor.simulateHeartRate({ bpm: 70, durationSec: 150 });
+
+    expect(monitor.sensorPeriodsSec).toEqual([[0, 180]]);
   });
 
   it('continues while snoozed', () => {

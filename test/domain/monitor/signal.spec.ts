@@ -64,6 +64,15 @@ describe('a reading', () => {
     expect(monitor.getMonitorState().sensorStatus).toBe('valid');
   });
 
+  it('is ignored when it arrives after its window has closed', () => {
+    const monitor = createTestMonitor();
+    monitor.simulateHeartRate({ bpm: 70, durationSec: 16 });
+
+    monitor.dispatchAction({ type: 'reading', bpm: 0, accuracy: 'low' });
+
+    expect(monitor.getMonitorState().sensorStatus).toBe('valid');
+  });
+
   it('stays valid when Start is repeated', () => {
     const monitor = createTestMonitor();
     monitor.simulateHeartRate({ bpm: 70 });
@@ -81,6 +90,22 @@ describe('a reading', () => {
     monitor.dispatchAction({ type: 'start' });
 
     expect(monitor.getMonitorState().sensorStatus).toBe('acquiring');
+  });
+});
+
+describe('a watch that has been off the wrist for 10 min', () => {
+  it.each([
+    { action: { type: 'deadline' }, expectedStatus: 'offWrist' },
+    { action: { type: 'wrist', isWorn: false }, expectedStatus: 'offWrist' },
+    { action: { type: 'wrist', isWorn: true }, expectedStatus: 'acquiring' },
+  ])('is $expectedStatus after $action', ({ action, expectedStatus }) => {
+    const monitor = createTestMonitor();
+    monitor.dispatchAction({ type: 'wrist', isWorn: false });
+    monitor.advanceSeconds(600);
+
+    monitor.dispatchAction(action);
+
+    expect(monitor.getMonitorState().sensorStatus).toBe(expectedStatus);
   });
 });
 
@@ -112,6 +137,16 @@ describe('"No reading"', () => {
     monitor.simulateHeartRate({ bpm: 110, durationSec: 10 });
 
     expect(monitor.eventTimes).toEqual(['nudge at 30']);
+  });
+
+  it('asks for no deadline for a paused delay', () => {
+    const monitor = createTestMonitor();
+    monitor.simulateHeartRate({ bpm: 110, durationSec: 9 });
+
+    monitor.simulateHeartRate({ bpm: 110, accuracy: 'low' });
+
+    const windowEndMs = 15_000;
+    expect(monitor.getNextDeadline()).toBe(windowEndMs);
   });
 
   it('pauses the nudge interval', () => {

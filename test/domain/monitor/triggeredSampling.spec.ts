@@ -11,6 +11,15 @@ describe('triggered sampling', () => {
     expect(monitor.sensorPeriodsSec).toEqual([[0, 1]]);
   });
 
+  it('does not count a step as a second reading', () => {
+    const monitor = createTestMonitor(SETTINGS);
+    monitor.simulateHeartRate({ bpm: 60 });
+
+    monitor.dispatchAction({ type: 'steps', stepCount: 1 });
+
+    expect(monitor.sensorPeriodsSec).toEqual([[0]]);
+  });
+
   it.each([
     { bpm: 89, expectedStartSec: 16 },
     { bpm: 84, expectedStartSec: 16 },

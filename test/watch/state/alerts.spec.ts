@@ -137,6 +137,7 @@ describe('the "No reading" notice', () => {
     { wrist: { accuracy: 'low' }, durationSec: 599, expectedCount: 0 },
     { wrist: { accuracy: 'low' }, durationSec: 600, expectedCount: 1 },
     { wrist: { accuracy: 'low' }, durationSec: 3600, expectedCount: 1 },
+    { wrist: { isSensorSilent: true }, durationSec: 600, expectedCount: 1 },
     { wrist: { isWorn: false }, durationSec: 3600, expectedCount: 0 },
   ])(
     'is posted $expectedCount times in $durationSec s of $wrist',
@@ -149,6 +150,16 @@ describe('the "No reading" notice', () => {
       expect(watch.services.notifications.getNoticeCount()).toBe(expectedCount);
     },
   );
+
+  it('is not posted when the screen turns on after an hour off the wrist', () => {
+    const watch = createTestWatch({}, { isScreenOn: false });
+    watch.services.sensors.setWrist({ isWorn: false });
+    watch.timeline.advanceBy(3_600_000);
+
+    watch.services.display.setScreenState('on');
+
+    expect(watch.services.notifications.getNotice()).toBeNull();
+  });
 
   it.each([
     ['a valid reading', (watch) => watch.services.sensors.setWrist({ accuracy: 'high' })],

@@ -28,6 +28,17 @@ describe('status vibrations', () => {
     },
   );
 
+  it('mark a recovery whose last rise was too brief for another nudge', () => {
+    const watch = createTestWatch(RECOVERY);
+    watch.simulateHeartRate({ bpm: 110, durationSec: 10 });
+    watch.simulateHeartRate({ bpm: 80, durationSec: 20 });
+    watch.simulateHeartRate({ bpm: 110, durationSec: 0 });
+
+    watch.simulateHeartRate({ bpm: 80, durationSec: 60 });
+
+    expect(listStatusVibrations(watch)).toEqual(['recovered']);
+  });
+
   it.each([
     { durationSec: 89, expected: [] },
     { durationSec: 90, expected: ['budgetWarning'] },
@@ -52,6 +63,28 @@ describe('status vibrations', () => {
     watch.simulateHeartRate({ bpm: 80, durationSec: 90 });
 
     expect(listStatusVibrations(watch)).toEqual([]);
+  });
+
+  it('are silent when Stop brings the total to 75% of the budget', () => {
+    const watch = createTestWatch(BUDGET);
+    watch.simulateHeartRate({ bpm: 110, durationSec: 89 });
+    watch.services.sensors.setWrist({ isSensorSilent: true });
+    watch.timeline.advanceBy(1000);
+
+    watch.runtime.stopMonitoring();
+
+    expect(listStatusVibrations(watch)).toEqual([]);
+  });
+
+  it('are not repeated on a date revisited after travel', () => {
+    const watch = createTestWatch(BUDGET, { startTime: '2027-01-09T23:57:00Z' });
+    watch.simulateHeartRate({ bpm: 110, durationSec: 90 });
+    watch.simulateHeartRate({ bpm: 80, durationSec: 120 });
+
+    watch.services.clock.setTimeZone(() => -300);
+    watch.services.foregroundService.reportClockChange();
+
+    expect(listStatusVibrations(watch)).toEqual(['budgetWarning']);
   });
 
   it.each([RECOVERY, BUDGET])('are silent in a snooze with $statusVibrations', (settings) => {
