@@ -55,6 +55,14 @@ describe.each(['watch', 'phone'] as const)('storage format 1 on the %s', (device
 });
 
 describe('sync from storage format 1', () => {
+  it('opens what the phone last heard, and its pending deletion', () => {
+    expect(launchOnFixture().phone.runtime.store.getState()).toMatchObject({
+      lastSyncAt: Date.parse('2027-01-08T10:01:24Z'),
+      watchStatus: { monitor: { phase: 'off' } },
+      hasPendingDelete: true,
+    });
+  });
+
   it('delivers the readings that the watch had not sent', () => {
     const { timeline, link, phone } = launchOnFixture();
 

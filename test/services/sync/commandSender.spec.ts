@@ -18,6 +18,39 @@ describe('a command', () => {
     expect(watch.getPhase()).toBe('snoozed');
   });
 
+  it('is sent while the connection is still being checked', async () => {
+    const { timeline, link, phone } = createNudgingPair();
+    link.setStatus('checking');
+
+    const result = phone.runtime.sendCommand({ type: 'snooze' });
+    timeline.advanceBy(0);
+
+    expect(await result).toBe(true);
+  });
+
+  it('is confirmed after 9.6 s on a slow link that also retries a settings change', async () => {
+    const { timeline, link, phone } = createNudgingPair();
+    link.setFaults({ delayMs: 2400 });
+    phone.runtime.updateSettings({ snoozeMin: 20 });
+
+    const result = phone.runtime.sendCommand({ type: 'snooze' });
+    timeline.advanceBy(9600);
+
+    expect(await result).toBe(true);
+  });
+
+  it('is not confirmed when the watch cannot rule out that it has expired', async () => {
+    const { timeline, link, phone } = createNudgingPair();
+    const deliverMessages = holdMessages(link, 'clock:stamp');
+    const result = phone.runtime.sendCommand({ type: 'snooze' });
+    timeline.advanceBy(6000);
+
+    deliverMessages();
+    timeline.advanceBy(4000);
+
+    expect(await result).toBe(false);
+  });
+
   it('fails while disconnected and is not queued', async () => {
     const { timeline, link, watch, phone } = createNudgingPair();
     link.setStatus('outOfRange');

@@ -58,6 +58,43 @@ describe('a deletion requested offline', () => {
     expect(listBpms(pair.phone.runtime.log)).toEqual(LATER_BPMS);
   });
 
+  it('leaves the later readings after a reboot of the phone', () => {
+    const pair = deleteOffline();
+    pair.phone.services.clock.resetMonotonicClock();
+    pair.phone.restartApp();
+
+    reconnect(pair);
+
+    expect(listBpms(pair.phone.runtime.log)).toEqual(LATER_BPMS);
+  });
+
+  it('leaves the readings since a reboot of the phone that set its clock back', () => {
+    const pair = createTestPair();
+    pair.link.setStatus('outOfRange');
+    pair.watch.simulateHeartRate({ bpm: EARLIER_BPM, durationSec: 120 });
+    pair.phone.runtime.deleteLog({ type: 'all' });
+    pair.phone.services.clock.resetMonotonicClock();
+    pair.phone.services.clock.shiftWallClock(-MS_PER_HOUR);
+    pair.timeline.advanceBy(1);
+    pair.watch.simulateHeartRate({ bpm: LATER_BPM, durationSec: 60 });
+    pair.phone.restartApp();
+
+    reconnect(pair);
+
+    expect(listBpms(pair.phone.runtime.log)).toEqual(LATER_BPMS);
+  });
+
+  it('leaves the later readings when the watch was set back before the request', () => {
+    const pair = createTestPair();
+    pair.link.setStatus('outOfRange');
+    pair.watch.services.clock.shiftWallClock(-MS_PER_HOUR);
+    deleteBetweenReadings(pair);
+
+    reconnect(pair);
+
+    expect(listBpms(pair.phone.runtime.log)).toEqual(LATER_BPMS);
+  });
+
   it('rebuilds the summary from the later readings on both devices', () => {
     const pair = deleteOffline();
 
@@ -78,6 +115,15 @@ describe('a deletion requested offline', () => {
     pair.timeline.advanceBy(1000);
 
     expect(listBpms(openLog(pair.watch.services.storage).reader)).toEqual([80, 80]);
+  });
+
+  it('is not repeated at the phone’s next launch', () => {
+    const pair = deleteOffline();
+    reconnect(pair);
+
+    pair.phone.restartApp();
+
+    expect(listBpms(pair.phone.runtime.log)).toEqual(LATER_BPMS);
   });
 
   it('stays pending while the watch cannot write', () => {
@@ -135,6 +181,18 @@ describe('a deletion over a faulty link', () => {
     pair.timeline.advanceBy(MS_PER_MIN);
 
     expect(listBpms(pair.phone.runtime.log)).toEqual(LATER_BPMS);
+  });
+
+  it('is not applied again after a lost acknowledgement and a reboot with the clock ahead', () => {
+    const pair = createTestPair();
+    holdMessages(pair.link, 'request:ack');
+    deleteBetweenReadings(pair);
+    pair.watch.services.clock.shiftWallClock(MS_PER_HOUR);
+
+    pair.watch.reboot();
+    pair.timeline.advanceBy(MS_PER_MIN);
+
+    expect(listBpms(openLog(pair.watch.services.storage).reader)).toEqual(LATER_BPMS);
   });
 
   it('is unaffected when every message arrives again', () => {

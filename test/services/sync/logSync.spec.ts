@@ -167,6 +167,28 @@ describe('retention on the watch', () => {
     expect(recordDays(92, 'outOfRange').watchLog.listDates()[0]).toBe('2027-01-10');
   });
 
+  it('erases the last recorded day too', () => {
+    const { timeline, watch } = createTestPair();
+    watch.runtime.stopMonitoring();
+
+    timeline.advanceBy(8 * MS_PER_DAY);
+    watch.restartApp();
+
+    expect(openLog(watch.services.storage).reader.listDates()).toEqual([]);
+  });
+
+  it('erases an acknowledged day although a later one is unacknowledged', () => {
+    const { timeline, link, watch } = createTestPair({}, { startTime: '2027-01-09T23:59:50Z' });
+    timeline.advanceBy(MS_PER_MIN);
+    link.setStatus('outOfRange');
+    watch.runtime.stopMonitoring();
+
+    timeline.advanceBy(10 * MS_PER_DAY);
+    watch.restartApp();
+
+    expect(openLog(watch.services.storage).reader.listDates()).toEqual(['2027-01-10']);
+  });
+
   it('keeps an acknowledged day when the clock jumps a year ahead', () => {
     const { timeline, watch } = createTestPair();
 

@@ -37,6 +37,16 @@ describe('an incoming message', () => {
     );
   });
 
+  it('is logged again when it is malformed after a valid one', () => {
+    const { link, watch } = createTestPair({}, { isRunning: false });
+
+    for (const payload of ['{', encodeUpdate({}), '{']) {
+      link.deliverMessage({ sender: 'phone', topic: 'settings:update', payload });
+    }
+
+    expect(watch.services.logger.messages).toHaveLength(2);
+  });
+
   it('applies although a newer release has added a setting', () => {
     const watch = deliverToWatch(
       encodeUpdate({ values: { limitBpm: 120, newSetting: { on: 1 } } }),

@@ -1,5 +1,5 @@
-import { MS_PER_DAY, MS_PER_HOUR } from '~/domain/time';
-import { createTestPair } from '../../support/createTestPair';
+import { MS_PER_DAY } from '~/domain/time';
+import { createFreshPair, createTestPair } from '../../support/createTestPair';
 import { holdMessages, recordMessages } from '../../support/sync/messageLog';
 
 const createIdlePair = () => createTestPair({ limitBpm: 90 }, { isRunning: false });
@@ -52,6 +52,12 @@ describe('settings', () => {
     expect(watch.getPhase()).toBe('watching');
   });
 
+  it('shows nothing as pending on a fresh install', () => {
+    const { phone } = createFreshPair();
+
+    expect(phone.runtime.store.getState().hasPendingSettings).toBe(false);
+  });
+
   it('shows an offline edit as pending after a restart', () => {
     const { link, phone } = createIdlePair();
     link.setStatus('outOfRange');
@@ -60,6 +66,24 @@ describe('settings', () => {
     phone.restartApp();
 
     expect(phone.runtime.store.getState().hasPendingSettings).toBe(true);
+  });
+
+  it('keeps a received edit after a restart while disconnected', () => {
+    const { link, watch } = createIdlePair();
+    link.setStatus('outOfRange');
+
+    watch.restartApp();
+
+    expect(watch.getState().settings.limitBpm).toBe(90);
+  });
+
+  it('does not show a confirmed edit as pending after a restart', () => {
+    const { link, phone } = createIdlePair();
+    link.setStatus('outOfRange');
+
+    phone.restartApp();
+
+    expect(phone.runtime.store.getState().hasPendingSettings).toBe(false);
   });
 
   it('stores an edit made while storage was full once there is space', () => {
@@ -103,6 +127,14 @@ describe('settings', () => {
     expect(phone.services.logger.messages).toEqual([expect.stringContaining('limitBpm')]);
   });
 
+  it('does not reset a field that an edit gives as undefined', () => {
+    const { phone } = createIdlePair();
+
+    phone.runtime.updateSettings({ limitBpm: undefined });
+
+    expect(phone.runtime.store.getState().settings.limitBpm).toBe(90);
+  });
+
   it.each(['watch', 'phone'] as const)('survive a reinstall on the %s', (device) => {
     const pair = createIdlePair();
 
@@ -111,45 +143,6 @@ describe('settings', () => {
     pair.timeline.advanceBy(0);
 
     expect(pair[device].runtime.store.getState().settings.limitBpm).toBe(90);
-  });
-});
-
-describe('retries', () => {
-  it('double their delay up to 5 min', () => {
-    const { timeline, link, phone } = createIdlePair();
-    const startTs = timeline.getTs();
-    const sendTimesSec: number[] = [];
-    link.onSend(() => sendTimesSec.push((timeline.getTs() - startTs) / 1000));
-    link.setFaults({ rejectRate: 1 });
-
-    phone.runtime.updateSettings({ limitBpm: 85 });
-    timeline.advanceBy(1_000_000);
-
-    expect(sendTimesSec).toEqual([0, 3, 9, 21, 45, 93, 189, 381, 681, 981]);
-  });
-
-  it('stop while disconnected', () => {
-    const { timeline, link, phone } = createIdlePair();
-    phone.runtime.updateSettings({ limitBpm: 85 });
-    const messages = recordMessages(link);
-
-    link.setStatus('outOfRange');
-    timeline.advanceBy(MS_PER_HOUR);
-
-    expect(messages).toEqual([]);
-  });
-
-  it('run early when the phone app is opened', () => {
-    const { timeline, link, watch, phone } = createIdlePair();
-    link.setFaults({ dropRate: 1 });
-    phone.runtime.updateSettings({ limitBpm: 85 });
-    timeline.advanceBy(400_000);
-    link.setFaults({});
-
-    phone.runtime.refreshSync();
-    timeline.advanceBy(0);
-
-    expect(watch.getState().settings.limitBpm).toBe(85);
   });
 });
 

@@ -1,0 +1,88 @@
+import type { LogScope } from '~/domain/records';
+import { MS_PER_DAY, MS_PER_MIN } from '~/domain/time';
+import type { Simulation } from '../../../dev/simulation';
+import { createTestPair } from '../../support/createTestPair';
+import { openLog } from '../../support/sync/logContents';
+
+const FIRST_DAY: LogScope = { type: 'day', date: '2027-01-09' };
+const SECOND_DAY: LogScope = { type: 'day', date: '2027-01-10' };
+const EVERYTHING: LogScope = { type: 'all' };
+
+/** Creates a disconnected pair that holds events of 9, 10 and 11 January on both devices. */
+function createOfflinePair() {
+  const pair = createTestPair({}, { isRunning: false });
+  for (let dayIndex = 0; dayIndex < 3; dayIndex++) {
+    pair.watch.runtime.startMonitoring();
+    pair.watch.runtime.stopMonitoring();
+    pair.timeline.advanceBy(MS_PER_DAY);
+  }
+  pair.link.setStatus('outOfRange');
+  return pair;
+}
+
+const listWatchDates = ({ watch }: Simulation) =>
+  openLog(watch.services.storage).reader.listDates();
+
+describe('two queued deletions', () => {
+  it.each([
+    { first: FIRST_DAY, second: SECOND_DAY, expectedDates: ['2027-01-11'] },
+    { first: FIRST_DAY, second: EVERYTHING, expectedDates: [] },
+    { first: EVERYTHING, second: FIRST_DAY, expectedDates: [] },
+  ])('of $first and $second leave $expectedDates on the watch', (testCase) => {
+    const pair = createOfflinePair();
+    pair.phone.runtime.deleteLog(testCase.first);
+    pair.phone.runtime.deleteLog(testCase.second);
+
+    pair.link.setStatus('connected');
+    pair.timeline.advanceBy(0);
+
+    expect(listWatchDates(pair)).toEqual(testCase.expectedDates);
+  });
+
+  it('are both applied when the first is acknowledged twice', () => {
+    const pair = createOfflinePair();
+    pair.phone.runtime.deleteLog(FIRST_DAY);
+    pair.phone.runtime.deleteLog(SECOND_DAY);
+    pair.link.setFaults({ duplicateRate: 1 });
+
+    pair.link.setStatus('connected');
+    pair.timeline.advanceBy(0);
+
+    expect(listWatchDates(pair)).toEqual(['2027-01-11']);
+  });
+});
+
+describe('a queued deletion', () => {
+  it('is no longer pending once the watch has applied it', () => {
+    const { timeline, link, phone } = createOfflinePair();
+    phone.runtime.deleteLog(FIRST_DAY);
+
+    link.setStatus('connected');
+    timeline.advanceBy(0);
+
+    expect(phone.runtime.store.getState().hasPendingDelete).toBe(false);
+  });
+
+  it('is finished on the phone, without a restart, once storage accepts writes again', () => {
+    const { timeline, link, phone } = createOfflinePair();
+    phone.services.storage.failWritesAfter(1);
+    phone.runtime.deleteLog(EVERYTHING);
+    phone.services.storage.setWritesFailing(false);
+
+    link.setStatus('connected');
+    timeline.advanceBy(MS_PER_MIN);
+
+    expect(phone.runtime.log.listDates()).toEqual([]);
+  });
+
+  it('is finished on the phone together with the next one', () => {
+    const { phone } = createOfflinePair();
+    phone.services.storage.failWritesAfter(1);
+    phone.runtime.deleteLog(FIRST_DAY);
+    phone.services.storage.setWritesFailing(false);
+
+    phone.runtime.deleteLog(SECOND_DAY);
+
+    expect(phone.runtime.log.listDates()).toEqual(['2027-01-11']);
+  });
+});
