@@ -63,6 +63,20 @@ describe('a queued deletion', () => {
     expect(phone.runtime.store.getState().hasPendingDelete).toBe(false);
   });
 
+  it('leaves the totals of a later day as they are', () => {
+    const { timeline, link, watch, phone } = createOfflinePair();
+    phone.runtime.deleteLog(EVERYTHING);
+    timeline.advanceBy(MS_PER_DAY);
+    watch.runtime.startMonitoring();
+    watch.simulateHeartRate({ bpm: 72, durationSec: 65 });
+    watch.runtime.stopMonitoring();
+
+    link.setStatus('connected');
+    timeline.advanceBy(0);
+
+    expect(watch.getState().summary.minutesMonitored).toBe(1);
+  });
+
   it('is finished on the phone, without a restart, once storage accepts writes again', () => {
     const { timeline, link, phone } = createOfflinePair();
     phone.services.storage.failWritesAfter(1);

@@ -199,6 +199,18 @@ describe('retention on the watch', () => {
     expect(openLog(watch.services.storage).reader.listDates()).toContain('2027-01-09');
   });
 
+  it('keeps an old day that a change of the clock has made today', () => {
+    const { timeline, watch } = createTestPair();
+    watch.runtime.stopMonitoring();
+    timeline.advanceBy(8 * MS_PER_DAY);
+
+    watch.services.clock.shiftWallClock(-8 * MS_PER_DAY);
+    watch.services.foregroundService.reportClockChange();
+    watch.restartApp();
+
+    expect(openLog(watch.services.storage).reader.listDates()).toEqual(['2027-01-09']);
+  });
+
   it('keeps an unacknowledged day when the clock jumps while the app is not running', () => {
     const { link, watch } = createTestPair();
     link.setStatus('outOfRange');
