@@ -1,111 +1,26 @@
-import { createStore } from 'zustand/vanilla';
 import { isDateInScope } from '~/domain/logScope';
 import type { LogScope } from '~/domain/records';
 import type { LocalDate } from '~/domain/time';
-import { EXPORT_FORMATS, type ByteSink, type ExportFormat } from '~/services/export/exportFormats';
+import { EXPORT_FORMATS, type ExportFormat } from '~/services/export/exportFormats';
 import type { Paper } from '~/services/export/pdfPrinter';
 import type { AnnotationReader } from '~/services/storage/annotationStore';
+import { createExportRunner } from './exportRunner';
 import type { PhoneCore } from './phoneCore';
 import type { PhoneServices } from './phoneServices';
-
-export interface ExportedFile {
-  fileName: string;
-  mimeType: string;
-  byteCount: number;
-}
-
-/** `sharing` lasts while the share sheet is open. */
-type LogExportState =
-  | { status: 'idle' }
-  | { status: 'writing'; percent: number }
-  | { status: 'sharing' | 'ready'; file: ExportedFile }
-  | { status: 'failed'; step: 'write' | 'share' };
-
-interface ExportJob {
-  fileName: string;
-  mimeType: string;
-  /** Must stop writing once `isCancelled` returns true. */
-  writeContent: (writeBytes: ByteSink, isCancelled: () => boolean) => Promise<void>;
-}
 
 function yieldToUi(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
-/** Writes the log or its summary to a cached file and shares it. One export runs at a time. */
+/** Exports the log or its summary, and deletes the cached files at launch and with the log. */
 export function createLogExport(
   core: PhoneCore,
   annotations: AnnotationReader,
-  { exportFiles, pdfPrinter, logger }: Pick<PhoneServices, 'exportFiles' | 'pdfPrinter' | 'logger'>,
+  services: Pick<PhoneServices, 'exportFiles' | 'pdfPrinter' | 'logger'>,
 ) {
-  const store = createStore<LogExportState>(() => ({ status: 'idle' }));
-  const setState = (state: LogExportState) => store.setState(state, true);
-  let activeJob: ExportJob | null = null;
-
-  /** A file that cannot be deleted now is deleted at the next launch. */
-  function runCleanup(deleteFiles: () => void): void {
-    try {
-      deleteFiles();
-    } catch (error) {
-      logger.logWarning('Deleting cached export files failed', error);
-    }
-  }
-
-  function failExport(step: 'write' | 'share', fileName: string, error: unknown): void {
-    logger.logError(`The export failed in its ${step} step`, error);
-    runCleanup(() => exportFiles.deleteFile(fileName));
-    setState({ status: 'failed', step });
-  }
-
-  function reportProgress(fraction: number): void {
-    const state = store.getState();
-    const percent = Math.floor(fraction * 100);
-    if (state.status === 'writing' && percent > state.percent) setState({ ...state, percent });
-  }
-
-  async function writeFile(job: ExportJob): Promise<ExportedFile> {
-    const { fileName, mimeType, writeContent } = job;
-    const writer = exportFiles.createFile(fileName);
-    let byteCount = 0;
-    const writeBytes: ByteSink = (bytes) => {
-      writer.writeBytes(bytes);
-      byteCount += bytes.length;
-    };
-    try {
-      await writeContent(writeBytes, () => job !== activeJob);
-    } finally {
-      writer.close();
-    }
-    return { fileName, mimeType, byteCount };
-  }
-
-  async function shareFile(file: ExportedFile): Promise<void> {
-    const sharingState = { status: 'sharing', file } as const;
-    setState(sharingState);
-    try {
-      await exportFiles.shareFile(file.fileName, file.mimeType);
-      if (store.getState() === sharingState) setState({ status: 'ready', file });
-    } catch (error) {
-      failExport('share', file.fileName, error);
-    }
-  }
-
-  /** Never rejects: `store` reports the outcome. */
-  async function runJob(job: ExportJob): Promise<void> {
-    if (activeJob) return;
-    activeJob = job;
-    setState({ status: 'writing', percent: 0 });
-    try {
-      const file = await writeFile(job);
-      if (job !== activeJob) return;
-      activeJob = null;
-      await shareFile(file);
-    } catch (error) {
-      if (job !== activeJob) return;
-      activeJob = null;
-      failExport('write', job.fileName, error);
-    }
-  }
+  const { exportFiles, pdfPrinter } = services;
+  const { store, runJob, reportProgress, repeatShare, cancelExport, runCleanup } =
+    createExportRunner(services);
 
   function startExport(scope: LogScope, format: ExportFormat): Promise<void> {
     const { mimeType, writeLog } = EXPORT_FORMATS[format];
@@ -143,19 +58,6 @@ export function createLogExport(
         if (!isCancelled()) writeBytes(bytes);
       },
     });
-  }
-
-  async function repeatShare(): Promise<void> {
-    const state = store.getState();
-    if (state.status === 'ready') await shareFile(state.file);
-  }
-
-  /** Returns to `idle`. A finished file stays, because the app that received it may still read it. */
-  function cancelExport(): void {
-    const job = activeJob;
-    activeJob = null;
-    if (job) runCleanup(() => exportFiles.deleteFile(job.fileName));
-    setState({ status: 'idle' });
   }
 
   function deleteCachedFiles(): void {

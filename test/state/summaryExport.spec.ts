@@ -43,14 +43,21 @@ describe('the summary export', () => {
     expect(exportFiles.listFileNames()).toEqual([]);
   });
 
-  it('is deleted with the log, as are the temporary files of the printer', async () => {
-    const { exportSummary, phone, pdfPrinter, exportFiles } = createPrintingPhone();
+  it('is deleted with the log', async () => {
+    const { exportSummary, phone, exportFiles } = createPrintingPhone();
     await exportSummary();
-    const deleteTemporaryFiles = jest.spyOn(pdfPrinter, 'deleteTemporaryFiles');
 
     phone.runtime.deleteLog({ type: 'all' });
 
     expect(exportFiles.listFileNames()).toEqual([]);
+  });
+
+  it('has the temporary files of the printer deleted with the log', () => {
+    const { phone, pdfPrinter } = createPrintingPhone();
+    const deleteTemporaryFiles = jest.spyOn(pdfPrinter, 'deleteTemporaryFiles');
+
+    phone.runtime.deleteLog({ type: 'all' });
+
     expect(deleteTemporaryFiles).toHaveBeenCalledTimes(1);
   });
 });

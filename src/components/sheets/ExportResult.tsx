@@ -1,6 +1,6 @@
 import { formatFileSize } from '~/features/exportLog/presentation';
 import { useLocalizer } from '~/hooks/useLocalizer';
-import type { ExportedFile } from '~/state/createLogExport';
+import type { ExportedFile } from '~/state/exportRunner';
 import { Button } from '../controls/Button';
 import { OutcomeMessage } from './OutcomeMessage';
 
