@@ -5,7 +5,7 @@ import type { Scenario } from './scenario';
 
 const OPEN_SUMMARY = ['Trends', 'Summary for an appointment'];
 
-function markUnmonitoredCrash({ phone }: Simulation): void {
+function markUnmonitoredPemDays({ phone }: Simulation): void {
   phone.runtime.annotations.setHasPem('2027-01-08', true);
   phone.runtime.annotations.setHasPem('2027-01-09', true);
   phone.runtime.annotations.setNote('2027-01-09', 'Too sore to wear the watch.');
@@ -28,7 +28,7 @@ const ANNOTATED_DAYS = { sampleDayCount: 14, setUp: addSampleAnnotations };
 
 const phoneScenarios: Omit<Scenario, 'surface'>[] = [
   { name: 'annotations-day', ...ANNOTATED_DAYS, presses: ['Log'], scrollToText: 'Heavy legs' },
-  { name: 'annotations-unmonitored-day', setUp: markUnmonitoredCrash, presses: ['Log'] },
+  { name: 'annotations-unmonitored-day', setUp: markUnmonitoredPemDays, presses: ['Log'] },
   { name: 'annotations-calendar', ...ANNOTATED_DAYS, presses: ['Log', OPEN_CALENDAR] },
   {
     name: 'annotations-tags-offered',
@@ -50,7 +50,7 @@ const phoneScenarios: Omit<Scenario, 'surface'>[] = [
     isFullLength: true,
   },
   { name: 'annotations-note-empty', presses: ['Log', 'Add a note'] },
-  { name: 'annotations-note', setUp: markUnmonitoredCrash, presses: ['Log', 'Note'] },
+  { name: 'annotations-note', setUp: markUnmonitoredPemDays, presses: ['Log', 'Note'] },
   { name: 'annotations-note-unsaved', setUp: fillStorage, presses: ['Log', 'Note'] },
   {
     name: 'annotations-trends',
@@ -61,7 +61,7 @@ const phoneScenarios: Omit<Scenario, 'surface'>[] = [
   },
   {
     name: 'annotations-trends-unmonitored',
-    setUp: markUnmonitoredCrash,
+    setUp: markUnmonitoredPemDays,
     presses: ['Trends'],
     isFullLength: true,
   },

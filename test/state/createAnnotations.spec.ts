@@ -135,7 +135,7 @@ describe.each([
     expect(loadNote('2027-01-06')).toBe(expectedNextNote);
   });
 
-  it('spares a note that was written after it failed', () => {
+  it('keeps a note that was written after it failed', () => {
     const { phone, annotations, storage, loadNote } = createAnnotatedPhone();
     storage.failWritesAfter(1);
     phone.runtime.deleteLog(scope);

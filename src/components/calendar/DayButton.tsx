@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { LocalDate } from '~/domain/time';
 import { DAY_STATUS_MARKS, type DayStatus } from '~/features/calendar/presentation';
-import { CRASH_MARK } from '~/features/trends/crashDays';
+import { PEM_MARK } from '~/features/trends/pemDays';
 import { useColors } from '~/hooks/useColors';
 import { useLocalizer } from '~/hooks/useLocalizer';
 import { radii, spacing } from '~/theme/tokens';
@@ -59,7 +59,7 @@ export function DayButton(props: DayButtonProps) {
           <LegendSymbol symbol={statusMark.symbol} color={selectedColor ?? statusMark.color} />
         )}
         {hasPem && (
-          <LegendSymbol symbol={CRASH_MARK.symbol} color={selectedColor ?? CRASH_MARK.color} />
+          <LegendSymbol symbol={PEM_MARK.symbol} color={selectedColor ?? PEM_MARK.color} />
         )}
       </View>
     </Touchable>

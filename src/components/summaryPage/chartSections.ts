@@ -1,4 +1,4 @@
-import { CRASH_MARK } from '~/features/trends/crashDays';
+import { PEM_MARK } from '~/features/trends/pemDays';
 import type { Period } from '~/features/trends/period';
 import { presentRecovery } from '~/features/trends/recovery';
 import { presentRestingRate } from '~/features/trends/restingRate';
@@ -39,8 +39,8 @@ export function renderTimeAbove(period: Period, size: ChartSize, localizer: Loca
         renderShapes(createBarsPath(view.barsWithinBudget, scales), 'accent'),
         renderShapes(createBarsPath(view.barsOverBudget, scales), 'alert'),
         renderShapes(
-          createMarkerRowPath(CRASH_MARK.symbol, view.crashDayIndexes, scales),
-          CRASH_MARK.color,
+          createMarkerRowPath(PEM_MARK.symbol, view.pemDayIndexes, scales),
+          PEM_MARK.color,
         ),
       ]),
   });

@@ -1,10 +1,6 @@
-import {
-  fitCrashDays,
-  fitNotes,
-  presentLongestEpisodes,
-  type TextArea,
-} from '~/features/summary/lists';
-import { CRASH_MARK } from '~/features/trends/crashDays';
+import { presentLongestEpisodes } from '~/features/summary/longestEpisodes';
+import { fitNotes, fitPemDays, type TextArea } from '~/features/summary/textFitting';
+import { PEM_MARK } from '~/features/trends/pemDays';
 import type { Period } from '~/features/trends/period';
 import { presentTagTotals, type TagTotalsView } from '~/features/trends/tagTotals';
 import type { Localizer } from '~/i18n/localizer';
@@ -67,8 +63,8 @@ export function renderTagTotals(period: Period, localizer: Localizer): Markup {
   });
 }
 
-export function renderCrashDays(period: Period, area: TextArea, localizer: Localizer): Markup {
-  const dates = fitCrashDays(period, area, localizer);
+export function renderPemDays(period: Period, area: TextArea, localizer: Localizer): Markup {
+  const dates = fitPemDays(period, area, localizer);
   return renderSection({
     title: localizer.t('summary.contents.crashDays'),
     emptyText: localizer.t('summary.page.crashDays.empty'),
@@ -80,7 +76,7 @@ export function renderNotes(period: Period, area: TextArea, localizer: Localizer
   const { rows, caption, isEmpty } = fitNotes(period, area, localizer);
   const notes = rows.map(
     ({ date, note, hasPem }) => markup`<div class="note">
-      <strong class="labelled">${date}${hasPem ? renderSymbol(CRASH_MARK) : null}</strong>
+      <strong class="labelled">${date}${hasPem ? renderSymbol(PEM_MARK) : null}</strong>
       <p dir="auto">${note}</p>
     </div>`,
   );

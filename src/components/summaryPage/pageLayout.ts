@@ -14,19 +14,19 @@ const FONT_SIZE = 11;
 const LINE_HEIGHT = 15;
 const HEADING_HEIGHT = 24;
 const NOTE_DATE_WIDTH = 72;
-const CRASH_LINE_COUNT = 2;
+const PEM_LINE_COUNT = 2;
 const TABLE_LINE_COUNT = 9;
 const CHART_HEIGHT = 116;
 const FOOTER_HEIGHT = 64;
 
-/** The header, key facts, time above, two charts, two tables and crash days. */
+/** The header, key facts, time above, two charts, two tables and PEM days. */
 const ROW_HEIGHTS = [
   46,
   66,
   HEADING_HEIGHT + CHART_HEIGHT,
   HEADING_HEIGHT + CHART_HEIGHT,
   HEADING_HEIGHT + TABLE_LINE_COUNT * LINE_HEIGHT,
-  HEADING_HEIGHT + CRASH_LINE_COUNT * LINE_HEIGHT,
+  HEADING_HEIGHT + PEM_LINE_COUNT * LINE_HEIGHT,
 ];
 
 /** The app's colours, with neutral greys for white paper. */
@@ -43,7 +43,7 @@ export function createPageLayout(paper: Paper) {
     height,
     wideChart: { width, height: CHART_HEIGHT },
     narrowChart: { width: Math.floor((width - COLUMN_GAP) / 2), height: CHART_HEIGHT },
-    crashDays: { lineCount: CRASH_LINE_COUNT, lineWidthEm: width / FONT_SIZE },
+    pemDays: { lineCount: PEM_LINE_COUNT, lineWidthEm: width / FONT_SIZE },
     notes: {
       lineCount: Math.floor((notesHeight - HEADING_HEIGHT) / LINE_HEIGHT),
       lineWidthEm: (width - NOTE_DATE_WIDTH) / FONT_SIZE,

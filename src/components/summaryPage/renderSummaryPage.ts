@@ -4,12 +4,7 @@ import type { Localizer } from '~/i18n/localizer';
 import type { Paper } from '~/services/export/pdfPrinter';
 import { brandMark } from '~/theme/brandMark';
 import { renderRecovery, renderRestingRate, renderTimeAbove } from './chartSections';
-import {
-  renderCrashDays,
-  renderLongestEpisodes,
-  renderNotes,
-  renderTagTotals,
-} from './listSections';
+import { renderPemDays, renderLongestEpisodes, renderNotes, renderTagTotals } from './listSections';
 import { markup, type Markup } from './markup';
 import { createPageLayout, PRINT_COLORS, renderStyles } from './pageLayout';
 import { renderLine, renderShapes } from './svgChart';
@@ -60,7 +55,7 @@ export function renderSummaryPage(period: Period, paper: Paper, localizer: Local
         <div class="columns">
           ${renderLongestEpisodes(period, localizer)}${renderTagTotals(period, localizer)}
         </div>
-        ${renderCrashDays(period, layout.crashDays, localizer)}
+        ${renderPemDays(period, layout.pemDays, localizer)}
         ${renderNotes(period, layout.notes, localizer)}
         <footer>${t('summary.page.definitions')}<strong>${t('common.disclaimer')}</strong></footer>
       </main></body>

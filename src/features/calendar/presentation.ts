@@ -3,7 +3,7 @@ import type { DailySummary } from '~/domain/records';
 import { getDayDifference, type LocalDate } from '~/domain/time';
 import type { Localizer } from '~/i18n/localizer';
 import type { LegendEntry } from '../charts/model';
-import { CRASH_MARK } from '../trends/crashDays';
+import { PEM_MARK } from '../trends/pemDays';
 
 const MAX_DAYS_WITHOUT_YEAR = 180;
 
@@ -21,7 +21,7 @@ export function listCalendarLegendEntries({ t }: Localizer): LegendEntry[] {
     label: t(`log.calendar.status.${status}`),
     ...DAY_STATUS_MARKS[status],
   }));
-  return [...statusEntries, { label: t('annotations.crashDay'), ...CRASH_MARK }];
+  return [...statusEntries, { label: t('annotations.crashDay'), ...PEM_MARK }];
 }
 
 export function getDayStatus(summary: DailySummary | null): DayStatus {

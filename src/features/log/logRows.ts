@@ -26,7 +26,7 @@ export function listLogRows(
     if (!oldestEntry) return [];
     if (run.length === 1) return [{ type: 'entry', key: oldestEntry.id, entry: oldestEntry }];
 
-    // The oldest entry names the fold, so that it stays expanded when a new crossing joins it.
+    // The oldest entry keys the fold, so that it stays expanded when a new crossing joins it.
     const key = `fold:${oldestEntry.id}`;
     const isExpanded = expandedKeys.includes(key);
     const foldedEntries = isExpanded ? run : [];

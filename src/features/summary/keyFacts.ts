@@ -3,7 +3,7 @@ import { hasNote } from '~/domain/annotations';
 import type { Range } from '~/domain/range';
 import type { Localizer } from '~/i18n/localizer';
 import { formatTotal, roundMinutesAbove } from '../log/totals';
-import { listCrashDayIndexes } from '../trends/crashDays';
+import { listPemDayIndexes } from '../trends/pemDays';
 import { listSummaries, type Period } from '../trends/period';
 import { presentRestingRate } from '../trends/restingRate';
 
@@ -63,18 +63,18 @@ export function listKeyFacts(period: Period, localizer: Localizer): KeyFact[] {
     {
       label: t('summary.contents.crashDays'),
       figure: {
-        value: String(listCrashDayIndexes(period).length),
+        value: String(listPemDayIndexes(period).length),
         detail: t('summary.page.crashDaysDetail'),
       },
     },
   ];
 }
 
-/** Tells the user what a summary of `period` will draw on, before it is made. */
+/** Counts what a summary of `period` will contain. */
 export function presentSummaryContents(period: Period, { t }: Localizer) {
   const counts = [
     { label: t('summary.contents.monitored'), count: listSummaries(period).length },
-    { label: t('summary.contents.crashDays'), count: listCrashDayIndexes(period).length },
+    { label: t('summary.contents.crashDays'), count: listPemDayIndexes(period).length },
     { label: t('summary.contents.notes'), count: period.annotations.filter(hasNote).length },
   ];
   return {

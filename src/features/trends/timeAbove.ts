@@ -6,7 +6,7 @@ import type { Bar, ChartView, LegendEntry, Readout, ValueAxisView } from '../cha
 import { fillThresholds, findGaps, getSlotCenter, getSlotIndex } from '../charts/slots';
 import { createValueTicks } from '../charts/valueTicks';
 import { formatTotal, roundMinutesAbove } from '../log/totals';
-import { CRASH_MARK, formatCrashDays, listCrashDayIndexes } from './crashDays';
+import { PEM_MARK, formatPemDays, listPemDayIndexes } from './pemDays';
 import { listSummaries, type Period } from './period';
 
 const MIN_AXIS_END_MIN = 4;
@@ -19,7 +19,7 @@ interface TimeAboveView extends ChartView {
   barsOverBudget: Bar[];
   /** The budget of each day. */
   budgetsMin: number[];
-  crashDayIndexes: number[];
+  pemDayIndexes: number[];
 }
 
 function splitBarsByBudget({ days }: Period) {
@@ -40,7 +40,7 @@ function createValueAxis(valuesMin: number[], budgetMin: number, { t }: Localize
 
 function createLegend(
   hasDayOverBudget: boolean,
-  hasCrashDay: boolean,
+  hasPemDay: boolean,
   { t }: Localizer,
 ): LegendEntry[] {
   const entries: LegendEntry[] = [
@@ -53,7 +53,7 @@ function createLegend(
       color: 'alert',
     });
   }
-  if (hasCrashDay) entries.push({ label: t('annotations.crashDay'), ...CRASH_MARK });
+  if (hasPemDay) entries.push({ label: t('annotations.crashDay'), ...PEM_MARK });
   return entries;
 }
 
@@ -68,7 +68,7 @@ export function presentTimeAbove(period: Period, localizer: Localizer): TimeAbov
   const recordedBudgetsMin = period.days.map((day) => day?.summary.budgetMin ?? null);
   const budgetsMin = fillThresholds(recordedBudgetsMin, lastSummary.budgetMin);
   const bars = splitBarsByBudget(period);
-  const crashDays = formatCrashDays(period, localizer);
+  const pemDays = formatPemDays(period, localizer);
   const rangeSummary = t('trends.timeAbove.summary', {
     shortest: formatTotal(Math.min(...minutesAbove), localizer),
     longest: formatTotal(Math.max(...minutesAbove), localizer),
@@ -83,12 +83,12 @@ export function presentTimeAbove(period: Period, localizer: Localizer): TimeAbov
     }),
     ...bars,
     budgetsMin,
-    crashDayIndexes: listCrashDayIndexes(period),
+    pemDayIndexes: listPemDayIndexes(period),
     slotCount: period.days.length,
     valueAxis: createValueAxis([...minutesAbove, ...budgetsMin], lastSummary.budgetMin, localizer),
     gaps: findGaps(period.days),
-    legend: createLegend(bars.barsOverBudget.length > 0, crashDays !== null, localizer),
-    spokenSummary: crashDays === null ? rangeSummary : `${rangeSummary} ${crashDays}`,
+    legend: createLegend(bars.barsOverBudget.length > 0, pemDays !== null, localizer),
+    spokenSummary: pemDays === null ? rangeSummary : `${rangeSummary} ${pemDays}`,
   };
 }
 

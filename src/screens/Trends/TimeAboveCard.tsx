@@ -9,7 +9,7 @@ import { DateAxis } from '~/components/charts/DateAxis';
 import { createMarkerRowPath, MARKER_ROW_HEIGHT_DP } from '~/components/charts/markPaths';
 import { ThresholdLine } from '~/components/charts/ThresholdLine';
 import { AppText } from '~/components/primitives/AppText';
-import { CRASH_MARK, formatCrashDays } from '~/features/trends/crashDays';
+import { PEM_MARK, formatPemDays } from '~/features/trends/pemDays';
 import type { Period } from '~/features/trends/period';
 import { presentTimeAbove, presentTimeAboveReadout } from '~/features/trends/timeAbove';
 import { useColors } from '~/hooks/useColors';
@@ -20,7 +20,7 @@ export function TimeAboveCard({ period }: { period: Period }) {
   const localizer = useLocalizer();
   const { t } = localizer;
   const colors = useColors();
-  const crashDays = formatCrashDays(period, localizer);
+  const pemDays = formatPemDays(period, localizer);
   const view = presentTimeAbove(period, localizer);
 
   return (
@@ -38,7 +38,7 @@ export function TimeAboveCard({ period }: { period: Period }) {
           <TrendSummary keyFigure={view.keyFigure} explanation={view.budgetSummary} />
           <Chart
             view={view}
-            footerHeight={crashDays === null ? 0 : MARKER_ROW_HEIGHT_DP}
+            footerHeight={pemDays === null ? 0 : MARKER_ROW_HEIGHT_DP}
             timeAxis={<DateAxis firstDate={period.firstDate} dayCount={period.days.length} />}
             getReadout={({ x }) => presentTimeAboveReadout(period, x, localizer)}
             renderMarks={(scales) => (
@@ -47,17 +47,17 @@ export function TimeAboveCard({ period }: { period: Period }) {
                 <Bars bars={view.barsWithinBudget} color="accent" scales={scales} />
                 <Bars bars={view.barsOverBudget} color="alert" scales={scales} />
                 <Path
-                  d={createMarkerRowPath(CRASH_MARK.symbol, view.crashDayIndexes, scales)}
-                  fill={colors[CRASH_MARK.color]}
+                  d={createMarkerRowPath(PEM_MARK.symbol, view.pemDayIndexes, scales)}
+                  fill={colors[PEM_MARK.color]}
                 />
               </>
             )}
           />
         </>
       )}
-      {view === null && crashDays !== null && (
-        <AppText variant="secondary" weight="semibold" style={styles.crashDays}>
-          {crashDays}
+      {view === null && pemDays !== null && (
+        <AppText variant="secondary" weight="semibold" style={styles.pemDays}>
+          {pemDays}
         </AppText>
       )}
     </Card>
@@ -65,5 +65,5 @@ export function TimeAboveCard({ period }: { period: Period }) {
 }
 
 const styles = StyleSheet.create({
-  crashDays: { textAlign: 'center' },
+  pemDays: { textAlign: 'center' },
 });

@@ -45,9 +45,12 @@ describe('presentDeleteResult', () => {
     [false, false, 'It is gone from your phone and your watch.'],
     [true, true, 'is being removed from your watch.'],
     [true, false, 'will be removed from your watch when it reconnects.'],
-  ])('reports hasPendingDelete %s with isConnected %s', (hasPendingDelete, isConnected, text) => {
-    const result = presentDeleteResult(YESTERDAY, { hasPendingDelete, isConnected }, localizer);
+  ])(
+    'reports hasPendingDelete %s with isConnected %s',
+    (hasPendingDelete, isConnected, expectedText) => {
+      const result = presentDeleteResult(YESTERDAY, { hasPendingDelete, isConnected }, localizer);
 
-    expect(result.body).toContain(text);
-  });
+      expect(result.body).toContain(expectedText);
+    },
+  );
 });

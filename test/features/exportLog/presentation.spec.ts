@@ -18,7 +18,10 @@ describe('isLargeCsv', () => {
     [{ type: 'all' }, 'csv', 30, false],
     [{ type: 'all' }, 'zip', 31, false],
     [{ type: 'day', date: '2027-01-08' }, 'csv', 31, false],
-  ] as const)('judges %j as %s in a log of %d days', (scope, format, dayCount, expectedResult) => {
-    expect(isLargeCsv(scope, format, dayCount)).toBe(expectedResult);
-  });
+  ] as const)(
+    'classifies %j as %s in a log of %d days',
+    (scope, format, dayCount, expectedResult) => {
+      expect(isLargeCsv(scope, format, dayCount)).toBe(expectedResult);
+    },
+  );
 });

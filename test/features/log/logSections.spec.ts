@@ -92,11 +92,14 @@ describe('an episode without a nudge', () => {
   it.each([
     [[createEvent('below', '00:02:01')], 'Back under your limit'],
     [[], 'Above your limit'],
-  ])('is not called brief or snoozed when it began on the previous day (%#)', (events, label) => {
-    const episode = createEpisode('2027-01-07T23:50:00', '00:02:00');
+  ])(
+    'is not called brief or snoozed when it began on the previous day (%#)',
+    (events, expectedLabel) => {
+      const episode = createEpisode('2027-01-07T23:50:00', '00:02:00');
 
-    expect(getOutline(events, [episode])).toEqual([['23:50 to 00:02 · peak 133', label]]);
-  });
+      expect(getOutline(events, [episode])).toEqual([['23:50 to 00:02 · peak 133', expectedLabel]]);
+    },
+  );
 });
 
 describe('an episode that was cut short', () => {

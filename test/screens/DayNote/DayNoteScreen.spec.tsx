@@ -52,7 +52,7 @@ describe('DayNoteScreen', () => {
     expect(screen.getByDisplayValue('Tired')).toBeOnTheScreen();
   });
 
-  it('saves on "Try again" once storage has room', async () => {
+  it('saves on "Try again" once writes succeed', async () => {
     const { storage, loadNote } = await typeNote('Tired', { isStorageFull: true });
     storage.setWritesFailing(false);
 

@@ -4,19 +4,20 @@ import type { Localizer } from '~/i18n/localizer';
 import { findRuns } from '../charts/slots';
 import type { Period } from './period';
 
-export const CRASH_MARK = { symbol: 'diamond', color: 'text' } as const;
+/** Marks a day of post-exertional malaise (PEM), which the screens call a crash day. */
+export const PEM_MARK = { symbol: 'diamond', color: 'text' } as const;
 
-/** Consecutive crash days. */
-interface CrashRun {
+/** Consecutive PEM days. */
+interface PemRun {
   label: string;
   dayCount: number;
 }
 
 /** Returns the runs of `period`, oldest first. */
-export function listCrashRuns(
+export function listPemRuns(
   { firstDate, annotations }: Period,
   { t, formatDate }: Localizer,
-): CrashRun[] {
+): PemRun[] {
   return findRuns(annotations, ({ hasPem }) => hasPem).map(({ min, max }) => {
     const start = formatDate(addDays(firstDate, min), 'short');
     const end = formatDate(addDays(firstDate, max - 1), 'short');
@@ -25,7 +26,7 @@ export function listCrashRuns(
   });
 }
 
-export function describeCrashRuns(runs: readonly CrashRun[]): { count: number; dates: string } {
+export function describePemRuns(runs: readonly PemRun[]): { count: number; dates: string } {
   return {
     count: sum(runs, (run) => run.dayCount),
     dates: runs.map((run) => run.label).join(', '),
@@ -33,13 +34,11 @@ export function describeCrashRuns(runs: readonly CrashRun[]): { count: number; d
 }
 
 /** Formats as `3 crash days: 2 Jan, 5 Jan to 6 Jan.` Returns null for a period without one. */
-export function formatCrashDays(period: Period, localizer: Localizer): string | null {
-  const runs = listCrashRuns(period, localizer);
-  return runs.length === 0
-    ? null
-    : localizer.t('annotations.crashDayList', describeCrashRuns(runs));
+export function formatPemDays(period: Period, localizer: Localizer): string | null {
+  const runs = listPemRuns(period, localizer);
+  return runs.length === 0 ? null : localizer.t('annotations.crashDayList', describePemRuns(runs));
 }
 
-export function listCrashDayIndexes({ annotations }: Period): number[] {
+export function listPemDayIndexes({ annotations }: Period): number[] {
   return annotations.flatMap(({ hasPem }, index) => (hasPem ? index : []));
 }

@@ -1,46 +1,22 @@
 import { hasNote } from '~/domain/annotations';
-import { addDays, getLocalDate } from '~/domain/time';
+import { addDays } from '~/domain/time';
 import type { Localizer } from '~/i18n/localizer';
-import { getEpisodeStartTime } from '../log/episodeTimes';
-import { describeCrashRuns, listCrashRuns } from '../trends/crashDays';
-import { listTaggedEpisodes, type Period } from '../trends/period';
+import { describePemRuns, listPemRuns } from '../trends/pemDays';
+import type { Period } from '../trends/period';
 import { estimateLineCount } from './lineCount';
 
-const MAX_EPISODE_COUNT = 8;
-
-/** The room that the page has for a text. */
+/** The area that the page reserves for a text. */
 export interface TextArea {
   lineCount: number;
   lineWidthEm: number;
 }
 
-export function presentLongestEpisodes(period: Period, localizer: Localizer) {
-  const { t, formatDate, formatTime, formatSeconds } = localizer;
-  const episodes = listTaggedEpisodes(period).sort(
-    (first, second) => second.aboveSec - first.aboveSec,
-  );
-  const rows = episodes.slice(0, MAX_EPISODE_COUNT).map((episode) => ({
-    start: t('trends.recovery.episodeTime', {
-      date: formatDate(getLocalDate(getEpisodeStartTime(episode)), 'short'),
-      time: formatTime(getEpisodeStartTime(episode)),
-    }),
-    duration: formatSeconds(episode.aboveSec),
-    peak: t('common.bpmValue', { bpm: episode.peakBpm }),
-    tag: episode.tag && t(`annotations.tags.${episode.tag}`),
-  }));
-  const counts = { shownCount: rows.length, count: episodes.length };
-  return {
-    rows,
-    caption: rows.length < episodes.length ? t('summary.page.episodes.caption', counts) : null,
-  };
-}
-
-/** Lists the latest crash days that fit `area` and counts the others. Returns null without any. */
-export function fitCrashDays(period: Period, area: TextArea, localizer: Localizer): string | null {
-  const runs = listCrashRuns(period, localizer);
+/** Lists the latest PEM days that fit `area` and counts the others. Returns null without any. */
+export function fitPemDays(period: Period, area: TextArea, localizer: Localizer): string | null {
+  const runs = listPemRuns(period, localizer);
   const candidates = runs.map((_, firstIndex) => {
-    const { count } = describeCrashRuns(runs.slice(0, firstIndex));
-    const { dates } = describeCrashRuns(runs.slice(firstIndex));
+    const { count } = describePemRuns(runs.slice(0, firstIndex));
+    const { dates } = describePemRuns(runs.slice(firstIndex));
     return count === 0 ? dates : localizer.t('summary.page.crashDays.omitted', { count, dates });
   });
   return (
@@ -50,7 +26,7 @@ export function fitCrashDays(period: Period, area: TextArea, localizer: Localize
 
 /**
  * Returns the whole notes that fit `area`, newest first, and a caption if any are left out. Those of
- * crash days get room first.
+ * PEM days have priority.
  */
 export function fitNotes(
   { firstDate, annotations }: Period,
