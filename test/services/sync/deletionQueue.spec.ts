@@ -67,6 +67,7 @@ describe('a queued deletion', () => {
     const { timeline, link, watch, phone } = createOfflinePair();
     phone.runtime.deleteLog(EVERYTHING);
     timeline.advanceBy(MS_PER_DAY);
+    watch.services.display.setScreenState('off');
     watch.runtime.startMonitoring();
     watch.simulateHeartRate({ bpm: 72, durationSec: 65 });
     watch.runtime.stopMonitoring();
