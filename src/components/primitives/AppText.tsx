@@ -9,7 +9,6 @@ interface AppTextProps extends TextProps {
   /** Overrides the weight of `variant`. */
   weight?: FontWeight;
   color?: ColorRole;
-  'aria-live'?: 'polite' | 'assertive';
 }
 
 export function AppText({
@@ -26,7 +25,7 @@ export function AppText({
     <Text
       {...textProps}
       // Unlike `View`, `Text` ignores `aria-live` on Android.
-      accessibilityLiveRegion={liveRegion}
+      accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
       style={[
         styles.text,
         textVariants[variant],

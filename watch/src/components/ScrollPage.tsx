@@ -1,9 +1,9 @@
 import { useRef, type ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { usePageScroll } from '../hooks/usePageScroll';
 import { BottomFade } from './BottomFade';
 import { ScrollIndicator } from './ScrollIndicator';
+import { usePageScroll } from './usePageScroll';
 
 interface ScrollPageProps {
   /** The crown scrolls only the selected page. */

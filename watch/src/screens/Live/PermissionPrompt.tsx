@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '~/components/primitives/Icon';
 import { Touchable } from '~/components/primitives/Touchable';
 import type { PermissionName } from '~/domain/status';
-import { PERMISSION_ICONS } from '~/features/permissions/presentation';
 import { useColors } from '~/hooks/useColors';
 import { radii, spacing } from '~/theme/tokens';
 import { Prompt } from '../../components/Prompt';
@@ -23,7 +22,7 @@ export function PermissionPrompt({ name, onAnswer }: PermissionPromptProps) {
   const { requestPermission } = useWatchRuntime();
   return (
     <Prompt
-      icon={PERMISSION_ICONS[name]}
+      icon="lock-open-outline"
       title={t(`permissions.${name}.title`)}
       message={t(`permissions.${name}.reason`)}
     >

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { clampToRange } from '~/domain/range';
-import { useDiameter } from './useDiameter';
+import { useDiameter } from '../hooks/useDiameter';
 import { useWatchRuntime } from '../state/watchContext';
 
 /**
