@@ -8,7 +8,7 @@ const MAX_FILE_BYTES = 50_000_000;
 
 /** npm runs scripts from the package root and records the caller's directory in INIT_CWD. */
 function resolveFromCaller(filePath: string): string {
-  return path.resolve(process.env.INIT_CWD ?? '.', filePath);
+  return path.resolve(String(process.env.INIT_CWD ?? '.'), filePath);
 }
 
 export function readTraceFile(filePath: string): Trace {
