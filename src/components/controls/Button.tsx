@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useColors } from '~/hooks/useColors';
 import type { ColorRole } from '~/theme/colors';
 import type { IconName } from '~/theme/icons';
-import { spacing } from '~/theme/tokens';
+import { MIN_TOUCH_TARGET_DP, spacing } from '~/theme/tokens';
 import { AppText } from '../primitives/AppText';
 import { Icon } from '../primitives/Icon';
 import { Touchable } from '../primitives/Touchable';
@@ -21,6 +21,8 @@ interface ButtonProps {
   spokenLabel?: string;
   icon?: IconName;
   variant?: keyof typeof VARIANT_ROLES;
+  /** For a button inside a list row. */
+  isCompact?: boolean;
   disabled?: boolean;
   onPress: () => void;
 }
@@ -30,6 +32,7 @@ export function Button({
   spokenLabel = label,
   icon,
   variant = 'primary',
+  isCompact = false,
   disabled,
   onPress,
 }: ButtonProps) {
@@ -40,10 +43,15 @@ export function Button({
       aria-label={spokenLabel}
       disabled={disabled}
       onPress={onPress}
-      style={[styles.button, { backgroundColor: colors[background] }]}
+      style={[styles.button, isCompact && styles.compact, { backgroundColor: colors[background] }]}
     >
       {icon && <Icon name={icon} color={text} />}
-      <AppText weight="semibold" color={text} style={styles.label}>
+      <AppText
+        variant={isCompact ? 'secondary' : 'body'}
+        weight="semibold"
+        color={text}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -59,6 +67,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderRadius: MIN_HEIGHT_DP / 2,
+  },
+  compact: {
+    minHeight: MIN_TOUCH_TARGET_DP,
+    paddingHorizontal: spacing.md,
   },
   label: { flexShrink: 1, textAlign: 'center' },
 });

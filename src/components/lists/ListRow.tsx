@@ -18,7 +18,14 @@ export function ListRow({ title, titleWeight, subtitle, leading, trailing }: Lis
     <View style={styles.row}>
       {leading}
       <View style={styles.texts}>
-        <AppText weight={titleWeight}>{title}</AppText>
+        {/* The `simple` strategy hyphenates only a word that is wider than the row. */}
+        <AppText
+          weight={titleWeight}
+          textBreakStrategy="simple"
+          android_hyphenationFrequency="normal"
+        >
+          {title}
+        </AppText>
         {subtitle !== undefined && (
           <AppText variant="secondary" color="textMuted">
             {subtitle}

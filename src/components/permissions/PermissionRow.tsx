@@ -31,6 +31,7 @@ export function PermissionRow({ name }: { name: PermissionName }) {
             />
             {isMissing && (
               <Button
+                isCompact
                 label={t('permissions.allow')}
                 spokenLabel={t('permissions.allowSpoken', { title })}
                 disabled={isPending}
@@ -57,6 +58,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.xxs,
+    gap: spacing.xs,
   },
 });

@@ -3,8 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { Banner } from '~/components/cards/Banner';
 import { Card } from '~/components/cards/Card';
-import { IconBadge } from '~/components/lists/IconBadge';
-import { ListRow } from '~/components/lists/ListRow';
+import { InfoRow } from '~/components/lists/InfoRow';
 import { SectionHeader } from '~/components/lists/SectionHeader';
 import { presentTipNotice } from '~/features/tips/presentation';
 import { useLocalizer } from '~/hooks/useLocalizer';
@@ -27,11 +26,10 @@ export function SupportSection() {
     <>
       <SectionHeader title={t('tips.section')} />
       <Card style={styles.card}>
-        <ListRow
+        <InfoRow
+          icon="gift-outline"
           title={t(tipState.hasTipped ? 'tips.titleAfterTip' : 'tips.title')}
-          titleWeight="semibold"
-          subtitle={t('tips.body')}
-          leading={<IconBadge icon="gift-outline" />}
+          body={t('tips.body')}
         />
         <TipChoices />
       </Card>
