@@ -25,11 +25,20 @@ describe('the toggle', () => {
     expect(pair.getToggleState()).toEqual({ isOn: false, problem: 'requestFailed' });
   });
 
-  it('reverts when a write finds the permission revoked, and keeps the reason', async () => {
+  it('reverts when a write finds the permission revoked', async () => {
     const pair = await createEnabledHealthPair();
     pair.healthStore.setOutcome('refuse');
 
     await pair.monitorFor(16);
+
+    expect(pair.getToggleState()).toEqual({ isOn: false, problem: 'revoked' });
+  });
+
+  it('keeps the reason for reverting after a restart', async () => {
+    const pair = await createEnabledHealthPair();
+    pair.healthStore.setOutcome('refuse');
+    await pair.monitorFor(16);
+
     pair.phone.restartApp();
 
     expect(pair.getToggleState()).toEqual({ isOn: false, problem: 'revoked' });

@@ -59,7 +59,7 @@ describe('with the watch out of range', () => {
     expect([quiet.status, reducedLimit.status]).toEqual(expectedStatuses);
   });
 
-  it('confirms a mute when the watch is back', () => {
+  it('confirms a mute after reconnecting', () => {
     const pair = createTestPair();
     pair.link.setStatus('outOfRange');
     pair.phone.runtime.updateSettings(MUTE);
