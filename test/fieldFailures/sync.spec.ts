@@ -124,6 +124,27 @@ describe('full storage', () => {
     expect(watch.getPhase()).toBe('nudging');
   });
 
+  it('on the watch does not keep it from nudging on a new day whose store cannot be opened', () => {
+    const { watch } = createTestPair({}, { startTime: '2027-01-09T23:59:50Z' });
+    watch.services.storage.openStore = () => {
+      throw new Error('The file cannot be mapped');
+    };
+
+    watch.simulateHeartRate({ bpm: 110, durationSec: 10 });
+
+    expect(watch.getPhase()).toBe('nudging');
+  });
+
+  it('on the watch keeps the budget counting while a deletion fails', () => {
+    const { watch, phone } = createTestPair();
+    watch.services.storage.setWritesFailing(true);
+    phone.runtime.deleteLog({ type: 'all' });
+
+    watch.simulateHeartRate({ bpm: 110, durationSec: 1200 });
+
+    expect(watch.getState().summary.minutesAbove).toBe(20);
+  });
+
   it('on the phone loses no reading once there is space again', () => {
     const { timeline, watch, phone } = createTestPair();
     phone.services.storage.setWritesFailing(true);

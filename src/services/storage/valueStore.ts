@@ -54,6 +54,15 @@ export function createValueStore(deviceStorage: Storage, logger: Logger): ValueS
     return true;
   }
 
+  function attemptRead<T>(storeId: string, key: string, read: () => T): T | undefined {
+    try {
+      return read();
+    } catch {
+      tracker.reportUnreadable(storeId, key);
+      return undefined;
+    }
+  }
+
   function quarantineIfUnreadable(storeId: string, key: string): void {
     if (unreadablePaths.size === 0 || !unreadablePaths.has(`${storeId}/${key}`)) return;
     const store = storage.openStore(storeId);
@@ -67,7 +76,7 @@ export function createValueStore(deviceStorage: Storage, logger: Logger): ValueS
 
   return {
     readValue(storeId, key, schema) {
-      const text = storage.findStore(storeId)?.getString(key);
+      const text = attemptRead(storeId, key, () => storage.findStore(storeId)?.getString(key));
       if (text === undefined) return undefined;
       const value = decodeValue(text, schema);
       if (value === undefined && !unreadablePaths.has(`${storeId}/${key}`)) {
@@ -83,7 +92,9 @@ export function createValueStore(deviceStorage: Storage, logger: Logger): ValueS
         storage.openStore(storeId).setString(key, encodeValue(value));
       }),
     listKeys: (storeId) =>
-      storage.listKeys(storeId).filter((key) => !key.startsWith(UNREADABLE_KEY_PREFIX)),
+      (attemptRead(storeId, '*', () => storage.listKeys(storeId)) ?? []).filter(
+        (key) => !key.startsWith(UNREADABLE_KEY_PREFIX),
+      ),
     rewriteStore: (storeId, shouldKeep, newValues = {}) =>
       attemptWrite(storeId, () => {
         const keptEntries = storage.listEntries(storeId).filter(([key]) => shouldKeep(key));

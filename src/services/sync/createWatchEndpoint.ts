@@ -69,8 +69,7 @@ export function createWatchEndpoint(
       case 'log:delete':
         requestReceiver.handleRequest(message, (maxAgeMs) => {
           const isApplied = eraser.applyDeletion(message, maxAgeMs);
-          // A deletion that failed halfway has changed the log too.
-          deletions.emit(message.scope);
+          if (isApplied) deletions.emit(message.scope);
           return isApplied;
         });
         break;
