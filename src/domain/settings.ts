@@ -16,7 +16,6 @@ export const NUMERIC_SETTINGS = {
 export type NumericSettingName = keyof typeof NUMERIC_SETTINGS;
 
 export const OUTPUT_MODES = ['vibrate', 'sound', 'both'] as const;
-export type OutputMode = (typeof OUTPUT_MODES)[number];
 
 export const SAMPLING_MODES = ['saver', 'balanced', 'fastest'] as const;
 export type SamplingMode = (typeof SAMPLING_MODES)[number];
@@ -31,6 +30,7 @@ const timeOfDaySchema = z
   .int()
   .nonnegative()
   .lt(MS_PER_DAY / MS_PER_MIN);
+const optionalDateSchema = z.iso.date().nullable().default(null);
 const optionalTimestampSchema = z.int().nonnegative().nullable().default(null);
 
 /** Validates settings and fills each missing field with its default. */
@@ -54,13 +54,15 @@ export const settingsSchema = z.object({
     .object({ startMin: timeOfDaySchema, endMin: timeOfDaySchema })
     .nullable()
     .default(null),
+  /** The date on which the quiet hours that the user ended early would have ended. */
+  skippedQuietHoursDate: optionalDateSchema,
   alertsMutedUntil: optionalTimestampSchema,
   isAlarmEnabled: z.boolean().default(true),
   isHysteresisEnabled: z.boolean().default(false),
   statusVibrations: z
     .object({ recovery: z.boolean(), budget: z.boolean() })
     .default({ recovery: false, budget: false }),
-  reducedLimitDate: z.iso.date().nullable().default(null),
+  reducedLimitDate: optionalDateSchema,
   healthSync: z.boolean().default(false),
   disclaimerAcceptedAt: optionalTimestampSchema,
 });

@@ -18,6 +18,8 @@ export interface MonitorState {
   quietUntil: number | null;
   sensorStatus: SensorStatus;
   effectiveLimit: number;
+  /** Known before the day's first summary, which needs some monitored time. */
+  restingBpm: number | null;
 }
 
 export const PERMISSION_NAMES = [

@@ -9,7 +9,7 @@ import type { EngineState } from './engineState';
 import type { MonitorInput } from './input';
 import { getEffectiveLimit } from './limit';
 import type { Observation } from './observation';
-import { getQuietUntil } from './quietTime';
+import { advanceMute, getQuietUntil } from './quietTime';
 import { advanceRecovery } from './recovery';
 import { advanceSampling, needsReadings } from './sampling';
 import { advanceSensorSession } from './sensorSession';
@@ -43,7 +43,8 @@ export function advanceMonitor(
   const isFromThisSession =
     previous.sensor !== null && signal.lastValidMs >= previous.sensor.startMs;
   const heldBpm = signal.status === 'valid' && isFromThisSession ? signal.bpm : null;
-  const quietUntil = getQuietUntil(settings, input.now);
+  const mute = advanceMute(previous.mute, settings, input.now, elapsed.clockShiftMs);
+  const quietUntil = getQuietUntil(settings, input.now, mute.endTs);
   const observation: Observation = {
     input,
     settings,
@@ -79,6 +80,7 @@ export function advanceMonitor(
     effectiveLimit,
     isAbove: heldBpm !== null && heldBpm > effectiveLimit,
     summary,
+    mute,
     quietUntil,
     alert,
     episode,

@@ -3,6 +3,7 @@ import { isAlerting, type MonitorState } from '../status';
 import type { Instant } from '../time';
 import { NO_ACTIVITY, type ActivityState } from './activity';
 import { isEscalation, type AlertState } from './alert';
+import type { MuteState } from './quietTime';
 import type { OpenEpisode } from './recovery';
 import type { SamplingState } from './sampling';
 import type { SensorSession } from './sensorSession';
@@ -18,6 +19,7 @@ export interface EngineState {
   /** Whether a valid reading holds and exceeds `effectiveLimit`. */
   isAbove: boolean;
   summary: DailySummary;
+  mute: MuteState;
   /** When quiet time ends, in epoch milliseconds; null outside it. */
   quietUntil: number | null;
   alert: AlertState;
@@ -37,6 +39,7 @@ export function createEngineState(now: Instant, summary: DailySummary): EngineSt
     effectiveLimit: summary.limitBpm,
     isAbove: false,
     summary,
+    mute: { settingTs: null, endTs: null },
     quietUntil: null,
     alert: { phase: 'off' },
     episode: null,
@@ -57,7 +60,7 @@ export function isAlarmOn(state: EngineState): boolean {
 
 /** Returns the part of `state` that screens show and that the phone receives. */
 export function getMonitorState(state: EngineState): MonitorState {
-  const { alert, signal, quietUntil, effectiveLimit } = state;
+  const { alert, signal, quietUntil, effectiveLimit, summary } = state;
   const escalation = isEscalation(alert) ? alert : null;
   return {
     phase: alert.phase,
@@ -67,5 +70,6 @@ export function getMonitorState(state: EngineState): MonitorState {
     quietUntil,
     sensorStatus: signal.status,
     effectiveLimit,
+    restingBpm: summary.restingBpm,
   };
 }

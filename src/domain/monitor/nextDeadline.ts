@@ -28,6 +28,9 @@ export function getNextDeadline(state: EngineState, settings: Settings): number 
     // With the sensor off, the end of activity matters only when it lowers the limit.
     sensor !== null || settings.activityAware ? activity.endMs : null,
     now.monotonicMs +
-      Math.min(getMsUntilMidnight(now), getMsUntilQuietChange(settings, now) ?? Infinity),
+      Math.min(
+        getMsUntilMidnight(now),
+        getMsUntilQuietChange(settings, now, state.quietUntil) ?? Infinity,
+      ),
   ]);
 }

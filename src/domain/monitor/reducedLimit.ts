@@ -3,7 +3,7 @@ import { NUMERIC_SETTINGS, type Settings } from '../settings';
 import type { LocalDate } from '../time';
 import { getBaseLimit } from './limit';
 
-export const LIMIT_REDUCTION_BPM = 10;
+const LIMIT_REDUCTION_BPM = 10;
 
 /** Returns the limit of `date` without the activity margin: 10 bpm lower on `reducedLimitDate`. */
 export function getDayLimit(

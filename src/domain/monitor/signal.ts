@@ -5,7 +5,7 @@ import type { MonitorInput } from './input';
 
 const MIN_VALID_BPM = 25;
 const MAX_VALID_BPM = 250;
-export const READING_HOLD_MS = 30 * MS_PER_SEC;
+const READING_HOLD_MS = 30 * MS_PER_SEC;
 const SIGNAL_LOSS_TIMEOUT_MS = 2 * MS_PER_MIN;
 const NOTICE_TIMEOUT_MS = 10 * MS_PER_MIN;
 

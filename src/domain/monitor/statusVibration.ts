@@ -19,6 +19,10 @@ function hasCrossedBudget(
   );
 }
 
+export function isSilenced({ quietUntil, alert }: EngineState): boolean {
+  return quietUntil !== null || alert.phase === 'snoozed' || alert.phase === 'off';
+}
+
 /** Returns the optional vibration that the step from `previous` to `state` calls for. */
 export function getStatusVibration(
   previous: EngineState,
@@ -26,8 +30,7 @@ export function getStatusVibration(
   hasRecovered: boolean,
   { statusVibrations }: Settings,
 ): StatusVibration | null {
-  if (state.quietUntil !== null || state.alert.phase === 'snoozed' || state.alert.phase === 'off')
-    return null;
+  if (isSilenced(state)) return null;
   if (statusVibrations.recovery && hasRecovered && previous.episode?.hasNudge) return 'recovered';
   if (!statusVibrations.budget) return null;
   if (hasCrossedBudget(previous.summary, state.summary, 1)) return 'budgetExhausted';

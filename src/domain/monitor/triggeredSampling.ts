@@ -5,7 +5,7 @@ import type { Observation } from './observation';
 export const TRIGGERED_WINDOW_READING_COUNT = 2;
 
 /** Continuous sampling ends sooner, because the extra windows take over from it. */
-export const TRIGGERED_CONTINUOUS_TIMEOUT_MS = 30 * MS_PER_SEC;
+export const TRIGGERED_CONTINUOUS_TIMEOUT_MS = 15 * MS_PER_SEC;
 
 const INNER_BAND_BPM = 16;
 const OUTER_BAND_BPM = 24;

@@ -1,4 +1,8 @@
-import { getQuietUntil, MUTE_DURATIONS_HOURS } from '~/domain/monitor/quietTime';
+import {
+  getQuietEndChanges,
+  getQuietUntil,
+  MUTE_DURATIONS_HOURS,
+} from '~/domain/monitor/quietTime';
 import type { Settings } from '~/domain/settings';
 import { MS_PER_HOUR, type ZonedTime } from '~/domain/time';
 import type { Localizer } from '~/i18n/localizer';
@@ -8,11 +12,6 @@ interface QuietTimeView {
   current: { endTime: string; endLabel: string; endChanges: Partial<Settings> } | null;
   muteOptions: { durationHours: number; label: string; endTime: string }[];
 }
-
-const END_CHANGES = {
-  mute: { alertsMutedUntil: null },
-  quietHours: { alertsMutedUntil: null, quietHours: null },
-} satisfies Record<string, Partial<Settings>>;
 
 export function createMute(durationHours: number, now: ZonedTime): Partial<Settings> {
   return { alertsMutedUntil: now.ts + durationHours * MS_PER_HOUR };
@@ -36,7 +35,7 @@ export function presentQuietTime(
   const formatEndWith = (changes: Partial<Settings>) =>
     formatQuietEnd(getQuietUntil({ ...settings, ...changes }, now), now, localizer);
 
-  const quietHoursEndTime = formatEndWith(END_CHANGES.mute);
+  const quietHoursEndTime = formatEndWith({ alertsMutedUntil: null });
   const muteOptions = MUTE_DURATIONS_HOURS.flatMap((durationHours) => {
     const muteEndTime = formatEndWith(createMute(durationHours, now));
     if (muteEndTime === null || muteEndTime === quietHoursEndTime) return [];
@@ -47,7 +46,9 @@ export function presentQuietTime(
   const endTime = formatEndWith({});
   if (endTime === null) return { current: null, muteOptions };
 
-  const cause = quietHoursEndTime === null ? 'mute' : 'quietHours';
-  const endLabel = t(`monitor.quiet.end.${cause}`);
-  return { current: { endTime, endLabel, endChanges: END_CHANGES[cause] }, muteOptions };
+  const endLabel = t('monitor.quiet.end');
+  return {
+    current: { endTime, endLabel, endChanges: getQuietEndChanges(settings, now) },
+    muteOptions,
+  };
 }

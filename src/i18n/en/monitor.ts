@@ -20,7 +20,7 @@ export const monitor = {
     recording: 'Recording',
     mute_one: 'Quiet for {{count}} hour',
     mute_other: 'Quiet for {{count}} hours',
-    end: { mute: 'End quiet time', quietHours: 'Turn off quiet hours' },
+    end: 'End quiet time',
   },
   reducedLimit: {
     title: 'Low day',

@@ -53,6 +53,24 @@ describe('getQuietUntil', () => {
   );
 });
 
+describe('skippedQuietHoursDate', () => {
+  it.each([
+    { now: '09T23:00', expected: null },
+    { now: '10T06:00', expected: null },
+    { now: '10T22:00', expected: '11T07:00' },
+  ])('of 10 January leaves quiet time until $expected at $now', ({ now, expected }) => {
+    const settings = {
+      ...DEFAULT_SETTINGS,
+      quietHours: NIGHT,
+      skippedQuietHoursDate: '2027-01-10',
+    };
+
+    expect(getQuietUntil(settings, { ts: parseTime(now), utcOffsetMin: 60 })).toBe(
+      parseTime(expected),
+    );
+  });
+});
+
 describe('quiet time', () => {
   const MUTE = { alertsMutedUntil: Date.parse('2027-01-09T10:05:00Z') };
 

@@ -50,13 +50,13 @@ describe('triggered sampling', () => {
     },
   );
 
-  it('ends continuous sampling after 30 s below its band', () => {
+  it('ends continuous sampling after 15 s below its band', () => {
     const monitor = createTestMonitor(SETTINGS);
     monitor.simulateHeartRate({ bpm: 90, durationSec: 40 });
 
     monitor.simulateHeartRate({ bpm: 60, durationSec: 60 });
 
-    expect(monitor.sensorPeriodsSec).toEqual([[0, 70]]);
+    expect(monitor.sensorPeriodsSec).toEqual([[0, 55]]);
   });
 
   it('nudges on time after 40 s of "No reading" near the limit', () => {

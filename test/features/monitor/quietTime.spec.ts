@@ -36,11 +36,11 @@ describe('current', () => {
     });
   });
 
-  it('says that ending quiet hours turns them off', () => {
+  it('ends quiet hours for one night only', () => {
     expect(presentAt('23:00', { quietHours }).current).toEqual({
       endTime: '07:00',
-      endLabel: 'Turn off quiet hours',
-      endChanges: { alertsMutedUntil: null, quietHours: null },
+      endLabel: 'End quiet time',
+      endChanges: { alertsMutedUntil: null, skippedQuietHoursDate: '2027-01-10' },
     });
   });
 });

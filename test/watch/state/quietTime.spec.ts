@@ -1,4 +1,5 @@
 import { formatIsoTime } from '~/domain/time';
+import { createTestPair } from '../../support/createTestPair';
 import { createTestWatch } from '../../support/createTestWatch';
 
 describe('quiet hours from 23:30 to 03:30', () => {
@@ -35,5 +36,30 @@ describe('a mute that has ended', () => {
     watch.simulateHeartRate({ bpm: 110, durationSec: 10 });
 
     expect(watch.getPhase()).toBe('nudging');
+  });
+});
+
+describe('a mute in force', () => {
+  it('ends after its hour although the clock is set back', () => {
+    const watch = createTestWatch({ alertsMutedUntil: Date.parse('2027-01-09T11:00:00Z') });
+    watch.services.clock.shiftWallClock(-3 * 3_600_000);
+
+    watch.simulateHeartRate({ bpm: 110, durationSec: 3610 });
+
+    expect(watch.getPhase()).toBe('nudging');
+  });
+
+  it('is extended by an edit made on a disconnected phone', () => {
+    const { timeline, link, watch, phone } = createTestPair({
+      alertsMutedUntil: Date.parse('2027-01-09T10:05:00Z'),
+    });
+    link.setStatus('outOfRange');
+    phone.runtime.updateSettings({ alertsMutedUntil: Date.parse('2027-01-09T12:00:00Z') });
+    timeline.advanceBy(600_000);
+
+    link.setStatus('connected');
+    timeline.advanceBy(0);
+
+    expect(watch.getState().monitor.quietUntil).toBe(Date.parse('2027-01-09T12:00:00Z'));
   });
 });

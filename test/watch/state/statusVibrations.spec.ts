@@ -52,6 +52,23 @@ describe('status vibrations', () => {
     expect(listStatusVibrations(watch)).toEqual(expected);
   });
 
+  it('follow a nudge that is due at the same instant', () => {
+    const watch = createTestWatch({ ...BUDGET, delaySec: 60 });
+
+    watch.simulateHeartRate({ bpm: 110, durationSec: 130 });
+
+    expect(listStatusVibrations(watch)).toEqual(['budgetWarning', 'budgetExhausted']);
+  });
+
+  it('do not cut a nudge short', () => {
+    const watch = createTestWatch({ ...BUDGET, delaySec: 90 });
+
+    watch.simulateHeartRate({ bpm: 110, durationSec: 90 });
+    watch.simulateHeartRate({ bpm: 111, durationSec: 0.5 });
+
+    expect(listStatusVibrations(watch)).toEqual([]);
+  });
+
   it.each([
     ['by default', { dailyBudgetMin: 2 }],
     ['for recovery in quiet time', { ...RECOVERY, ...MUTE }],

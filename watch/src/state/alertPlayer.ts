@@ -2,15 +2,20 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { MonitorResult } from '~/domain/monitor/advanceMonitor';
 import { isAlarmOn, isAlertActive } from '~/domain/monitor/engineState';
 import { getOutputChannels, type AlertKind, type OutputChannels } from '~/domain/monitor/output';
+import { isSilenced, type StatusVibration } from '~/domain/monitor/statusVibration';
 import type { Settings } from '~/domain/settings';
 import { getAlertEffect, STATUS_EFFECTS } from '../services/alertEffects';
 import type { AlertOutput } from '../services/alertOutput';
+
+const NUDGE_DURATION_MS = 1000;
 
 /** Keeps vibration and sound in step with the monitor. */
 export function createAlertPlayer(alertOutput: AlertOutput) {
   // The previous JavaScript instance may have left an alarm running.
   let mayBePlaying = true;
   let alarmChannels: OutputChannels | null = null;
+  let nudgeEndMs = 0;
+  let pendingVibration: StatusVibration | null = null;
 
   function playAlert(kind: AlertKind, settings: Settings): void {
     const channels = getOutputChannels(kind, settings, alertOutput.isMuted());
@@ -24,10 +29,22 @@ export function createAlertPlayer(alertOutput: AlertOutput) {
     alarmChannels = channels;
   }
 
-  function updateOutput(
-    { state, records, statusVibration }: MonitorResult,
-    settings: Settings,
-  ): void {
+  function playNudge({ state, records }: MonitorResult, settings: Settings): void {
+    if (!records.events.some((event) => event.type === 'nudge')) return;
+    playAlert('nudge', settings);
+    nudgeEndMs = state.now.monotonicMs + NUDGE_DURATION_MS;
+  }
+
+  /** A new vibration replaces the one that is playing, so this one waits for the end of a nudge. */
+  function playStatusVibration({ state, statusVibration }: MonitorResult): void {
+    pendingVibration = isSilenced(state) ? null : (statusVibration ?? pendingVibration);
+    if (pendingVibration === null || state.now.monotonicMs < nudgeEndMs) return;
+    alertOutput.playEffect(STATUS_EFFECTS[pendingVibration]);
+    pendingVibration = null;
+  }
+
+  function updateOutput(result: MonitorResult, settings: Settings): void {
+    const { state } = result;
     const hasAlarmEnded = alarmChannels !== null && !isAlarmOn(state);
     if (hasAlarmEnded || (mayBePlaying && !isAlertActive(state))) {
       alertOutput.stopOutput();
@@ -36,8 +53,8 @@ export function createAlertPlayer(alertOutput: AlertOutput) {
     mayBePlaying = isAlertActive(state);
 
     if (isAlarmOn(state)) loopAlarm(settings);
-    if (records.events.some((event) => event.type === 'nudge')) playAlert('nudge', settings);
-    else if (statusVibration !== null) alertOutput.playEffect(STATUS_EFFECTS[statusVibration]);
+    playNudge(result, settings);
+    playStatusVibration(result);
   }
 
   return { playAlert, updateOutput };

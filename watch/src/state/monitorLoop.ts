@@ -5,7 +5,6 @@ import { advanceMonitor, type MonitorResult } from '~/domain/monitor/advanceMoni
 import { createEngineState, getMonitorState, type EngineState } from '~/domain/monitor/engineState';
 import type { MonitorAction } from '~/domain/monitor/input';
 import { getNextDeadline } from '~/domain/monitor/nextDeadline';
-import { getMuteEndTs } from '~/domain/monitor/quietTime';
 import type { WatchStatus } from '~/domain/status';
 import { getLocalDate } from '~/domain/time';
 import type { Localizer } from '~/i18n/localizer';
@@ -53,13 +52,6 @@ export function createMonitorLoop({
     const isPermissionMissing =
       endpoint.isRunning() && store.getState().permissions.heartRate !== 'granted';
     notifier.updateNotifications(engine, isPermissionMissing);
-  }
-
-  /** A mute that has ended is removed, so that setting the clock back cannot revive it. */
-  function clearEndedMute(): void {
-    const settings = endpoint.getSettings();
-    if (settings.alertsMutedUntil === null || getMuteEndTs(settings, engine.now) !== null) return;
-    endpoint.updateSettings({ alertsMutedUntil: null });
   }
 
   function updateStore({ records }: MonitorResult): void {
@@ -125,7 +117,6 @@ export function createMonitorLoop({
     runStep('updateNotifications', updateNotifications);
     if (nextDay) runStep('openDay', () => store.setState(nextDay));
     runStep('recordResult', () => logRecorder.recordResult(previous, result));
-    runStep('clearEndedMute', clearEndedMute);
     runStep('updateStore', () => updateStore(result));
     runStep('publishStatus', publishStatus);
     runStep('scheduleDeadline', scheduleDeadline);
