@@ -4,6 +4,7 @@ import { withPlugins } from 'expo/config-plugins';
 import { createBaseConfig } from './plugins/baseConfig';
 import { withoutBackup } from './plugins/withoutBackup';
 import { withoutBillingTelemetry } from './plugins/withoutBillingTelemetry';
+import { withoutRtl } from './plugins/withoutRtl';
 import { withReleaseSigning } from './plugins/withReleaseSigning';
 import { darkColors, lightColors } from './src/theme/colors';
 
@@ -32,5 +33,6 @@ export default ({ config }: ConfigContext): ExpoConfig =>
   withPlugins({ ...config, ...phoneConfig }, [
     withoutBackup,
     withoutBillingTelemetry,
+    withoutRtl,
     withReleaseSigning,
   ]);

@@ -4,6 +4,7 @@ import { withPlugins } from 'expo/config-plugins';
 import { createBaseConfig } from '../plugins/baseConfig';
 import { withoutBackup } from '../plugins/withoutBackup';
 import { withoutReleaseInternet } from '../plugins/withoutReleaseInternet';
+import { withoutRtl } from '../plugins/withoutRtl';
 import { withReleaseSigning } from '../plugins/withReleaseSigning';
 import { withWearOs } from './plugins/withWearOs';
 
@@ -12,6 +13,7 @@ export default function createConfig({ config }: ConfigContext): ExpoConfig {
     withWearOs,
     withoutBackup,
     withoutReleaseInternet,
+    withoutRtl,
     withReleaseSigning,
   ]);
 }

@@ -8,7 +8,7 @@
   <uses-permission android:name="android.permission.SYSTEM_ALERT_WINDOW" tools:node="remove" />
   <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
 
-  <application android:allowBackup="false" android:dataExtractionRules="@xml/data_extraction_rules">
+  <application android:allowBackup="false" android:supportsRtl="false" android:dataExtractionRules="@xml/data_extraction_rules">
     <activity android:name=".MainActivity" android:exported="true">
       <intent-filter>
         <category android:name="android.intent.category.BROWSABLE" />
