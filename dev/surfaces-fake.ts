@@ -4,12 +4,10 @@ import type { ComplicationContent, Snapshot, TileContent } from '~watch/services
 function createFakeSurface<Content>() {
   const updates = createEmitter();
   let latestSnapshot: Snapshot<Content> | null = null;
-  let updateCount = 0;
 
   return {
     setSnapshot: (snapshot: Snapshot<Content>) => {
       latestSnapshot = snapshot;
-      updateCount += 1;
       updates.emit();
     },
     /** Returns what Android would show at `ts`, or null before the first snapshot. */
@@ -18,7 +16,6 @@ function createFakeSurface<Content>() {
       const { current, stale, validFromTs, expiryTs } = latestSnapshot;
       return ts >= validFromTs && ts < expiryTs ? current : stale;
     },
-    getUpdateCount: () => updateCount,
     onUpdate: updates.subscribe,
   };
 }

@@ -17,7 +17,7 @@ export function createFakeHomeWidget() {
       if (snapshot === null) return null;
       const { content, expiry } = snapshot;
       if (expiry === null) return content;
-      return ts >= expiry.validFrom && ts <= expiry.expiresAt ? content : expiry.staleContent;
+      return ts >= expiry.validFromTs && ts <= expiry.expiryTs ? content : expiry.staleContent;
     },
   };
 }

@@ -96,5 +96,5 @@ export function presentWidget(
 
   const staleStatus = presentStatus('stale', localizer);
   const staleContent = presentContent(staleStatus, lastReadingBody, localizer);
-  return { content, expiry: { validFrom: validFromTs, expiresAt: expiryTs, staleContent } };
+  return { content, expiry: { validFromTs, expiryTs, staleContent } };
 }

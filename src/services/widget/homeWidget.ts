@@ -16,7 +16,7 @@ export interface WidgetContent {
 export interface WidgetSnapshot {
   content: WidgetContent;
   /** Outside this period of epoch milliseconds, `staleContent` is shown. Null when nothing ages. */
-  expiry: { validFrom: number; expiresAt: number; staleContent: WidgetContent } | null;
+  expiry: { validFromTs: number; expiryTs: number; staleContent: WidgetContent } | null;
 }
 
 export interface HomeWidget {

@@ -66,11 +66,11 @@ describe('expiry', () => {
 
     const { expiry } = presentTestWidget({ monitor, lastSyncAt: getTs('19:35') });
 
-    expect(expiry?.expiresAt).toBe(getTs('19:45'));
+    expect(expiry?.expiryTs).toBe(getTs('19:45'));
   });
 
   it('allows for a clock correction of up to a minute before the reading', () => {
-    expect(presentTestWidget().expiry?.validFrom).toBe(getTs('19:40'));
+    expect(presentTestWidget().expiry?.validFromTs).toBe(getTs('19:40'));
   });
 
   it('is absent while monitoring is off', () => {
@@ -93,7 +93,7 @@ describe('quiet time', () => {
 
   it.each([monitor, offWristMonitor])('expires at its end when $sensorStatus', (quietMonitor) => {
     expect(presentTestWidget({ monitor: quietMonitor }).expiry).toMatchObject({
-      expiresAt: getTs('19:45'),
+      expiryTs: getTs('19:45'),
       staleContent: { status: { label: 'Out of date' } },
     });
   });
