@@ -5,6 +5,7 @@
   height: 100%;
   overflow: hidden;
   position: relative;
+  user-select: none;
 }
 .surface-watch,
 .surface-tile,

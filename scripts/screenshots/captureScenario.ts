@@ -92,6 +92,7 @@ export async function captureScenario(
       content: '#error-overlay, #error-toast { display: none !important }',
     });
     await page.getByTestId(scenario.surface).locator('*').first().waitFor({ state: 'attached' });
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
     await turnWatchPage(page, scenario);
     for (const name of scenario.presses ?? []) await pressControl(page, name);
     // The watch disables Stop for a few seconds after it appears.
