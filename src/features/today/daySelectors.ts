@@ -1,8 +1,9 @@
 import { getDayBudgetMin, getDayLimit } from '~/domain/monitor/reducedLimit';
 import type { PhoneState } from '~/state/phoneCore';
 
-export function selectRestingBpm({ today }: PhoneState): number | null {
-  return today.summary?.restingBpm ?? null;
+/** A day has no summary before it is monitored, so until then the watch's status gives the rate. */
+export function selectRestingBpm({ today, watchStatus }: PhoneState): number | null {
+  return (today.summary ?? watchStatus?.monitor)?.restingBpm ?? null;
 }
 
 /** Selects today's limit according to the phone's settings, without the activity margin. */

@@ -49,6 +49,7 @@ function getMonitorState({ watchStatus, dayLimit }: LiveReadingSource): MonitorS
     quietUntil: null,
     sensorStatus: 'acquiring',
     effectiveLimit: dayLimit,
+    restingBpm: null,
   };
 }
 

@@ -7,6 +7,7 @@ import type { PhoneState } from '~/state/phoneCore';
 import { getReportedQuietUntil } from '../monitor/presentation';
 import { formatQuietEnd } from '../monitor/quietTime';
 import { presentReducedLimit } from '../monitor/reducedLimit';
+import { selectRestingBpm } from './daySelectors';
 
 export interface QuickControlView {
   /** `pending` lasts from a change on the phone until the watch confirms it. */
@@ -43,10 +44,12 @@ export function presentQuietControl(
 }
 
 export function presentReducedLimitControl(
-  { settings, hasPendingSettings, watchStatus, today: { date, summary } }: PhoneState,
+  state: PhoneState,
   localizer: Localizer,
 ): QuickControlView {
-  const source = { settings, date, restingBpm: summary?.restingBpm ?? null };
+  const { settings, hasPendingSettings, watchStatus } = state;
+  const { date, summary } = state.today;
+  const source = { settings, date, restingBpm: selectRestingBpm(state) };
   const { isOn, detail, limitBpm, budgetMin } = presentReducedLimit(source, localizer);
   // The watch sends no summary for a day that it has not monitored yet.
   const isReportedOn = summary

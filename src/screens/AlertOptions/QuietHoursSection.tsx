@@ -21,7 +21,7 @@ export function QuietHoursSection() {
   const quietHours = draftHours ?? savedHours;
 
   function saveHours(finalHours: QuietHours | null): void {
-    updateSettings({ quietHours: finalHours });
+    updateSettings({ quietHours: finalHours, skippedQuietHoursDate: null });
     setDraftHours(null);
   }
 

@@ -13,11 +13,11 @@ import { usePhoneRuntime, usePhoneState } from '~/state/phoneContext';
 export function DayCard({ pastDay }: { pastDay: DayLog | null }) {
   const localizer = useLocalizer();
   const { clock } = usePhoneRuntime().services;
-  const day = usePhoneState((state) => pastDay ?? state.today);
-  const limitBpm = usePhoneState(
+  const day = useFocusedState((state) => pastDay ?? state.today);
+  const limitBpm = useFocusedState(
     (state) => (pastDay?.summary ?? selectConfirmedDayValues(state)).limitBpm,
   );
-  const currentBucketIndex = usePhoneState((state) =>
+  const currentBucketIndex = useFocusedState((state) =>
     pastDay ? null : getLastKnownBucketIndex(state, clock.getNow()),
   );
 

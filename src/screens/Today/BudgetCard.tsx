@@ -7,14 +7,14 @@ import { AppText } from '~/components/primitives/AppText';
 import { presentBudget } from '~/features/today/budget';
 import { selectConfirmedDayValues } from '~/features/today/daySelectors';
 import { useLocalizer } from '~/hooks/useLocalizer';
-import { usePhoneState } from '~/state/phoneContext';
+import { useFocusedState } from '~/state/useFocusedState';
 import { spacing } from '~/theme/tokens';
 import { BudgetGauge } from './BudgetGauge';
 
 export function BudgetCard() {
   const localizer = useLocalizer();
   const { t } = localizer;
-  const { remaining, usage, fraction, tone } = usePhoneState(
+  const { remaining, usage, fraction, tone } = useFocusedState(
     useShallow((state) =>
       presentBudget(
         selectConfirmedDayValues(state).budgetMin,

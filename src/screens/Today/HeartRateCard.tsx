@@ -6,17 +6,17 @@ import { DayGraph } from '~/components/charts/DayGraph';
 import { MS_PER_MIN } from '~/domain/time';
 import { selectConfirmedDayValues } from '~/features/today/daySelectors';
 import { getLastKnownBucketIndex } from '~/features/today/lastKnownBucket';
-import { usePhoneState } from '~/state/phoneContext';
+import { useFocusedState } from '~/state/useFocusedState';
 import { usePhoneNow } from '~/state/usePhoneNow';
 import { HeartRateStats } from './HeartRateStats';
 
 export function HeartRateCard() {
   const { t } = useTranslation();
   const now = usePhoneNow(MS_PER_MIN);
-  const buckets = usePhoneState((state) => state.today.buckets);
-  const events = usePhoneState((state) => state.today.events);
-  const limitBpm = usePhoneState((state) => selectConfirmedDayValues(state).limitBpm);
-  const currentBucketIndex = usePhoneState((state) => getLastKnownBucketIndex(state, now));
+  const buckets = useFocusedState((state) => state.today.buckets);
+  const events = useFocusedState((state) => state.today.events);
+  const limitBpm = useFocusedState((state) => selectConfirmedDayValues(state).limitBpm);
+  const currentBucketIndex = useFocusedState((state) => getLastKnownBucketIndex(state, now));
 
   return (
     <Card>

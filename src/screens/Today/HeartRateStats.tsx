@@ -3,10 +3,10 @@ import { StatRow } from '~/components/cards/StatRow';
 import { Divider } from '~/components/lists/Divider';
 import { presentDayStats } from '~/features/today/dayStats';
 import { useLocalizer } from '~/hooks/useLocalizer';
-import { usePhoneState } from '~/state/phoneContext';
+import { useFocusedState } from '~/state/useFocusedState';
 
 export function HeartRateStats() {
-  const source = usePhoneState(
+  const source = useFocusedState(
     useShallow(({ today }) => ({
       buckets: today.buckets,
       restingBpm: today.summary?.restingBpm ?? null,

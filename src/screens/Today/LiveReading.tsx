@@ -7,7 +7,7 @@ import { MS_PER_SEC } from '~/domain/time';
 import { presentLiveReading, selectLiveReadingSource } from '~/features/today/liveReading';
 import { useLayoutWidth } from '~/hooks/useLayoutWidth';
 import { useLocalizer } from '~/hooks/useLocalizer';
-import { usePhoneState } from '~/state/phoneContext';
+import { useFocusedState } from '~/state/useFocusedState';
 import { usePhoneNow } from '~/state/usePhoneNow';
 import { spacing } from '~/theme/tokens';
 import { SnoozeButton } from './SnoozeButton';
@@ -20,7 +20,7 @@ const TEXT_WIDTH_FACTOR = 5.5;
 export function LiveReading() {
   const localizer = useLocalizer();
   const { t } = localizer;
-  const source = usePhoneState(useShallow(selectLiveReadingSource));
+  const source = useFocusedState(useShallow(selectLiveReadingSource));
   const now = usePhoneNow(MS_PER_SEC);
   const view = presentLiveReading(source, now, localizer);
 

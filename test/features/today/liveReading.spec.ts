@@ -19,6 +19,21 @@ describe('presentLiveReading', () => {
     });
   });
 
+  it('shows the adaptive limit before Start on a new day', () => {
+    const pair = createTestPair(
+      { adaptiveLimit: true, samplingMode: 'saver' },
+      { isScreenOn: false },
+    );
+    pair.timeline.advanceBy(600 * MS_PER_MIN);
+    pair.watch.runtime.stopMonitoring();
+    pair.timeline.advanceBy(720 * MS_PER_MIN);
+
+    pair.watch.services.display.setScreenState('on');
+    pair.timeline.advanceBy(MS_PER_SEC);
+
+    expect(presentPhoneReading(pair).details).toContain('Limit 87');
+  });
+
   it.each([
     { bpm: 82, durationSec: 40, label: 'Watching', headline: '18 under your limit' },
     { bpm: 100, durationSec: 40, label: 'Watching', headline: 'At your limit' },

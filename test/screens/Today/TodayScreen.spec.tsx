@@ -94,6 +94,16 @@ describe('rendering', () => {
     expect(formatTimeOfDay).not.toHaveBeenCalled();
   });
 
+  it('shows a reading that arrived while another tab was open', async () => {
+    const { watch, phone } = createTestPair();
+    await renderPhone(phone, { tab: 'Trends' });
+    act(() => watch.simulateHeartRate({ bpm: 83, durationSec: 40 }));
+
+    fireEvent.press(screen.getByRole('tab', { name: 'Today' }));
+
+    expect(screen.getByText('17 under your limit')).toBeVisible();
+  });
+
   it('stops its timers while another tab is open', async () => {
     const { phone } = createTestPair();
     await renderPhone(phone, { tab: 'Trends' });
