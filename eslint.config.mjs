@@ -152,6 +152,11 @@ export default defineConfig(
     },
   },
   {
+    // Testing Library uses the same renderer, but needs React's development build.
+    files: ['dev/bench/renderApp.tsx'],
+    rules: { '@typescript-eslint/no-deprecated': 'off' },
+  },
+  {
     files: ['test/**/*.{ts,tsx}'],
     extends: [tseslint.configs.disableTypeChecked, jest.configs['flat/recommended']],
   },

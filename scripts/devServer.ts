@@ -6,7 +6,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 const STARTUP_TIMEOUT_MS = 120_000;
 const POLL_INTERVAL_MS = 500;
 
-export interface DevServer {
+interface DevServer {
   url: string;
   stop: () => void;
 }

@@ -3,9 +3,9 @@ import type { ConfigContext, ExpoConfig } from 'expo/config';
 import { withPlugins } from 'expo/config-plugins';
 import { createBaseConfig } from '../plugins/baseConfig';
 import { withoutBackup } from '../plugins/withoutBackup';
-import { withoutReleaseInternet } from '../plugins/withoutReleaseInternet';
 import { withoutRtl } from '../plugins/withoutRtl';
 import { withReleaseSigning } from '../plugins/withReleaseSigning';
+import { withoutReleaseInternet } from './plugins/withoutReleaseInternet';
 import { withWearOs } from './plugins/withWearOs';
 
 export default function createConfig({ config }: ConfigContext): ExpoConfig {
