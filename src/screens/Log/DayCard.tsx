@@ -7,7 +7,8 @@ import { presentDayStats } from '~/features/log/dayStats';
 import { selectConfirmedDayValues } from '~/features/today/daySelectors';
 import { getLastKnownBucketIndex } from '~/features/today/lastKnownBucket';
 import { useLocalizer } from '~/hooks/useLocalizer';
-import { usePhoneRuntime, usePhoneState } from '~/state/phoneContext';
+import { usePhoneRuntime } from '~/state/phoneContext';
+import { useFocusedState } from '~/state/useFocusedState';
 
 /** The graph and totals of `pastDay`, or of today, live, when that is null. */
 export function DayCard({ pastDay }: { pastDay: DayLog | null }) {
