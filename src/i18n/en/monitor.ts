@@ -25,6 +25,6 @@ export const monitor = {
   reducedLimit: {
     title: 'Low day',
     off: 'Lower today’s limit',
-    on: 'Limit {{limitBpm}} · {{budgetMin}} min\nuntil midnight',
+    on: 'Limit {{limitBpm}} today\nBudget {{budgetMin}} min',
   },
 } as const;

@@ -30,7 +30,7 @@ it('states the end of a mute that the watch has confirmed', () => {
 it('states the limit and the budget of a low day', () => {
   expect(presentControls(createTestPair(REDUCED_LIMIT)).reducedLimit).toEqual({
     status: 'on',
-    detail: 'Limit 90 · 15 min\nuntil midnight',
+    detail: 'Limit 90 today\nBudget 15 min',
   });
 });
 

@@ -12,7 +12,7 @@ describe('ReducedLimitSwitch', () => {
 
     fireEvent.press(screen.getByRole('switch', { name: 'Low day' }));
 
-    expect(screen.getByText('Limit 90 · 15 min until midnight')).toBeOnTheScreen();
+    expect(screen.getByText('Limit 90 today Budget 15 min')).toBeOnTheScreen();
   });
 
   it('is undone by another tap', async () => {
