@@ -33,7 +33,8 @@ export function editFields<T extends Fields>(
   names: readonly string[],
   nowTs: number,
 ): Timestamped<T> {
-  const ts = Math.max(nowTs, Math.max(0, ...Object.values(current.updatedAt)) + 1);
+  const latestEditTs = Math.max(0, ...Object.values(current.updatedAt));
+  const ts = Math.max(nowTs, latestEditTs + 1);
   return names.reduce((edited, name) => setField(edited, name, values[name], ts), current);
 }
 

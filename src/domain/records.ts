@@ -53,7 +53,7 @@ export interface DailySummary {
   budgetMin: number;
   /** The day's last limit, without the activity margin. */
   limitBpm: number;
-  /** Null until the previous three days hold enough calm readings. */
+  /** Null until the previous three days hold enough readings without activity. */
   restingBpm: number | null;
 }
 

@@ -46,7 +46,7 @@ export interface WatchStatus {
   isStartBlocked: boolean;
 }
 
-/** Returns whether a nudge or the alarm has fired and is still unanswered. */
+/** Returns whether a nudge or the alarm has fired in the current escalation. */
 export function isAlerting(phase: Phase): boolean {
   return phase === 'nudging' || phase === 'alarm';
 }

@@ -1,3 +1,4 @@
+import { pairs } from 'd3-array';
 import { addMonitoredTime } from './monitor/budget';
 import { WINDOW_PERIOD_MS } from './monitor/samplingPeriod';
 import type { DailySummary, Reading } from './records';
@@ -16,14 +17,13 @@ export function addSummaries(earlier: DailySummary, later: DailySummary): DailyS
  * counts unless it is longer than sampling allows, which means that monitoring had paused.
  */
 export function rebuildSummary(summary: DailySummary, readings: readonly Reading[]): DailySummary {
-  return readings.reduce(
-    (rebuilt, reading, index) => {
-      const durationMs = (readings[index + 1] ?? reading).ts - reading.ts;
-      const isAbove = reading.bpm > reading.effectiveLimit;
-      const maxDurationMs = WINDOW_PERIOD_MS[isAbove ? 'fastest' : 'saver'];
-      if (durationMs < 0 || durationMs > maxDurationMs) return rebuilt;
-      return addMonitoredTime(rebuilt, durationMs, isAbove);
-    },
-    { ...summary, minutesAbove: 0, minutesMonitored: 0 },
-  );
+  let rebuilt = { ...summary, minutesAbove: 0, minutesMonitored: 0 };
+  for (const [reading, nextReading] of pairs(readings)) {
+    const durationMs = nextReading.ts - reading.ts;
+    const isAbove = reading.bpm > reading.effectiveLimit;
+    const maxDurationMs = isAbove ? WINDOW_PERIOD_MS.fastest : WINDOW_PERIOD_MS.saver;
+    if (durationMs < 0 || durationMs > maxDurationMs) continue;
+    rebuilt = addMonitoredTime(rebuilt, durationMs, isAbove);
+  }
+  return rebuilt;
 }

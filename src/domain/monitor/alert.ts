@@ -1,6 +1,7 @@
 import { clampToRange } from '../range';
 import type { EventType } from '../records';
 import type { Settings } from '../settings';
+import { isEscalating } from '../status';
 import { MS_PER_MIN, MS_PER_SEC, type Instant } from '../time';
 import { HYSTERESIS_TIMEOUT_MS, isWithinHysteresis } from './hysteresis';
 import { getEffectiveDelaySec } from './limit';
@@ -34,7 +35,7 @@ interface AlertTransition {
 const WATCHING: AlertState = { phase: 'watching' };
 
 export function isEscalation(alert: AlertState): alert is Escalation {
-  return 'aboveSince' in alert;
+  return isEscalating(alert.phase);
 }
 
 function createSnooze(now: Instant, durationMs: number): Snooze {
@@ -47,11 +48,8 @@ function createSnooze(now: Instant, durationMs: number): Snooze {
 
 /** Returns the time from the crossing to the first nudge, or from a nudge to the next alert. */
 function getStepDurationMs(escalation: Escalation, settings: Settings, isActive: boolean): number {
-  const isFirstStep = escalation.phase === 'above';
-  return (
-    (isFirstStep ? getEffectiveDelaySec(settings, isActive) : settings.nudgeIntervalSec) *
-    MS_PER_SEC
-  );
+  if (escalation.phase === 'above') return getEffectiveDelaySec(settings, isActive) * MS_PER_SEC;
+  return settings.nudgeIntervalSec * MS_PER_SEC;
 }
 
 function advanceOff(alert: AlertState, { input, settings }: Observation): AlertTransition {
@@ -60,18 +58,14 @@ function advanceOff(alert: AlertState, { input, settings }: Observation): AlertT
   if (input.snoozeUntil === null) return { alert: WATCHING };
 
   const snoozeRangeMs = { min: 0, max: settings.snoozeMin * MS_PER_MIN };
-  return {
-    alert: createSnooze(input.now, clampToRange(input.snoozeUntil - input.now.ts, snoozeRangeMs)),
-  };
+  const remainingMs = clampToRange(input.snoozeUntil - input.now.ts, snoozeRangeMs);
+  return { alert: createSnooze(input.now, remainingMs) };
 }
 
-function advanceWatching({
-  input,
-  heldBpm,
-  effectiveLimit,
-  isQuiet,
-}: Observation): AlertTransition {
-  if (isQuiet || heldBpm === null || heldBpm <= effectiveLimit) return { alert: WATCHING };
+function advanceWatching(observation: Observation): AlertTransition {
+  const { input, heldBpm, effectiveLimit, quietUntil } = observation;
+  const isAbove = heldBpm !== null && heldBpm > effectiveLimit;
+  if (!isAbove || quietUntil !== null) return { alert: WATCHING };
   return {
     alert: { phase: 'above', aboveSince: input.now.ts, nudgeCount: 0, elapsedMs: 0, underMs: null },
   };
@@ -83,7 +77,10 @@ function addElapsedTime(alert: Escalation, { monitoredMs, clockShiftMs }: Observ
   return { ...alert, aboveSince, elapsedMs: alert.elapsedMs + monitoredMs };
 }
 
-function escalateWhenDue(alert: Escalation, { settings, isActive }: Observation): AlertTransition {
+function escalateAlertIfDue(
+  alert: Escalation,
+  { settings, isActive }: Observation,
+): AlertTransition {
   if (alert.phase === 'alarm') {
     return {
       alert: settings.isAlarmEnabled ? alert : { ...alert, phase: 'nudging', elapsedMs: 0 },
@@ -98,15 +95,15 @@ function escalateWhenDue(alert: Escalation, { settings, isActive }: Observation)
 }
 
 function advanceEscalation(previous: Escalation, observation: Observation): AlertTransition {
-  const { input, settings, heldBpm, effectiveLimit } = observation;
+  const { input, settings, heldBpm, effectiveLimit, wasSignalLost, quietUntil } = observation;
   if (input.type === 'snooze') {
     return { alert: createSnooze(input.now, settings.snoozeMin * MS_PER_MIN), eventType: 'snooze' };
   }
-  if (observation.wasSignalLost || observation.isQuiet) return advanceWatching(observation);
+  if (wasSignalLost || quietUntil !== null) return advanceWatching(observation);
 
   const alert = addElapsedTime(previous, observation);
   if (heldBpm === null) return { alert };
-  if (heldBpm > effectiveLimit) return escalateWhenDue({ ...alert, underMs: null }, observation);
+  if (heldBpm > effectiveLimit) return escalateAlertIfDue({ ...alert, underMs: null }, observation);
 
   const underMs = alert.underMs ?? 0;
   if (alert.nudgeCount > 0 && isWithinHysteresis(settings, effectiveLimit - heldBpm, underMs)) {

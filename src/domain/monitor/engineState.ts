@@ -49,13 +49,18 @@ export function createEngineState(now: Instant, summary: DailySummary): EngineSt
   };
 }
 
-/** Returns whether an alert is calling for attention. Without a reading above the limit it is paused. */
+/** Returns whether nudging or the alarm has output. Both pause without a reading above the limit. */
 export function isAlertActive({ alert, isAbove }: EngineState): boolean {
   return isAlerting(alert.phase) && isAbove;
 }
 
 export function isAlarmOn(state: EngineState): boolean {
   return state.alert.phase === 'alarm' && isAlertActive(state);
+}
+
+/** Returns whether quiet time, a snooze or Stop suppresses every vibration. */
+export function isSilenced({ quietUntil, alert }: EngineState): boolean {
+  return quietUntil !== null || alert.phase === 'snoozed' || alert.phase === 'off';
 }
 
 /** Returns the part of `state` that screens show and that the phone receives. */

@@ -15,22 +15,23 @@ export function getNextDeadline(state: EngineState, settings: Settings): number 
   if (sampling === null) return null;
 
   const isActive = isActivityDetected(activity);
-  const getCountdownEndMs = (remainingMs: number | null) =>
-    remainingMs === null || signal.status !== 'valid' ? null : now.monotonicMs + remainingMs;
+  const hasValidReading = signal.status === 'valid';
+  const getDeadlineAfter = (remainingMs: number | null) =>
+    remainingMs === null ? null : now.monotonicMs + remainingMs;
+  const escalationMs = getDeadlineAfter(getMsUntilEscalationChange(alert, settings, isActive));
+  const recoveryMs = getDeadlineAfter(getMsUntilRecovery(episode));
 
   return getEarliestDeadline([
-    getCountdownEndMs(getMsUntilEscalationChange(alert, settings, isActive)),
-    getCountdownEndMs(getMsUntilRecovery(episode)),
+    // These two countdowns pause without a valid reading.
+    hasValidReading ? escalationMs : null,
+    hasValidReading ? recoveryMs : null,
     alert.phase === 'snoozed' ? alert.endMs : null,
     getSignalDeadline(signal, sensor?.startMs ?? sampling.nextWindowMs, now.monotonicMs),
     signal.status === 'offWrist' ? null : getSamplingDeadline(sampling, isActive),
-    sensor && sensor.silenceDeadlineMs,
+    sensor?.silenceDeadlineMs ?? null,
     // With the sensor off, the end of activity matters only when it lowers the limit.
     sensor !== null || settings.activityAware ? activity.endMs : null,
-    now.monotonicMs +
-      Math.min(
-        getMsUntilMidnight(now),
-        getMsUntilQuietChange(settings, now, state.quietUntil) ?? Infinity,
-      ),
+    getDeadlineAfter(getMsUntilQuietChange(settings, now, state.quietUntil)),
+    getDeadlineAfter(getMsUntilMidnight(now)),
   ]);
 }

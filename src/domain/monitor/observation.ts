@@ -1,5 +1,8 @@
+import type { DailySummary } from '../records';
 import type { Settings } from '../settings';
+import type { ActivityState } from './activity';
 import type { MonitorInput } from './input';
+import type { MuteState } from './quietTime';
 import type { SignalState } from './signal';
 
 /** What is known about the wearer at one input. The alert, recovery and sampling rules read it. */
@@ -17,7 +20,12 @@ export interface Observation {
   monitoredMs: number;
   /** How far the wall clock was moved since the previous input. */
   clockShiftMs: number;
+  activity: ActivityState;
   isActive: boolean;
-  isQuiet: boolean;
   effectiveLimit: number;
+  mute: MuteState;
+  /** When quiet time ends, in epoch milliseconds; null outside it. */
+  quietUntil: number | null;
+  summary: DailySummary;
+  closedSummary: DailySummary | null;
 }

@@ -41,12 +41,11 @@ function addAboveReading(
   readingMs: number,
   phase: Phase,
 ): OpenEpisode {
-  const peak =
-    episode !== null && bpm < episode.peakBpm ? episode : { peakBpm: bpm, lastPeakMs: readingMs };
+  const isAtPeak = episode === null || bpm >= episode.peakBpm;
   return {
     startMs: episode?.startMs ?? readingMs,
-    peakBpm: peak.peakBpm,
-    lastPeakMs: peak.lastPeakMs,
+    peakBpm: isAtPeak ? bpm : episode.peakBpm,
+    lastPeakMs: isAtPeak ? readingMs : episode.lastPeakMs,
     lastAboveMs: readingMs,
     aboveDurationMs: episode?.aboveDurationMs ?? 0,
     hasNudge: episode?.hasNudge === true || isAlerting(phase),

@@ -12,8 +12,8 @@ export function listRestingRateDates(date: LocalDate): LocalDate[] {
 }
 
 /**
- * Returns the nearest-rank 10th percentile of the calm readings, or null with fewer than 100.
- * Only the first calm reading of each 5 min counts: continuous sampling happens near the limit, so
+ * Returns the nearest-rank 10th percentile of the readings without activity, or null with fewer
+ * than 100. Only the first of each 5 min counts: continuous sampling happens near the limit, so
  * counting every reading would raise the result.
  */
 export function getRestingBpm(readingChunks: Iterable<readonly Reading[]>): number | null {
@@ -21,8 +21,8 @@ export function getRestingBpm(readingChunks: Iterable<readonly Reading[]>): numb
   for (const readings of readingChunks) {
     for (const { ts, bpm, activityActive } of readings) {
       const intervalIndex = Math.floor(ts / SAMPLE_INTERVAL_MS);
-      if (!activityActive && !bpmByInterval.has(intervalIndex))
-        bpmByInterval.set(intervalIndex, bpm);
+      if (activityActive || bpmByInterval.has(intervalIndex)) continue;
+      bpmByInterval.set(intervalIndex, bpm);
     }
   }
   if (bpmByInterval.size < MIN_SAMPLE_COUNT) return null;

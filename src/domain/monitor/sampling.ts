@@ -18,12 +18,6 @@ export interface SamplingState {
   pause: SamplingPause | null;
 }
 
-interface SamplingContext {
-  phase: Phase;
-  /** A snooze has just ended or the watch was just put on, so a window opens at once. */
-  isResuming: boolean;
-}
-
 function getNextWindowMs(
   gridStartMs: number,
   monotonicMs: number,
@@ -33,9 +27,11 @@ function getNextWindowMs(
   return monotonicMs + periodMs - ((monotonicMs - gridStartMs) % periodMs);
 }
 
+/** `isResuming` means that a snooze has just ended or the watch was just put on: a window opens. */
 export function advanceSampling(
   previous: SamplingState | null,
-  { phase, isResuming }: SamplingContext,
+  phase: Phase,
+  isResuming: boolean,
   observation: Observation,
 ): SamplingState | null {
   if (phase === 'off') return null;

@@ -35,7 +35,7 @@ function markMissing(
   return { status, lastValidMs: signal.lastValidMs, missingSinceMs };
 }
 
-/** Returns when "No reading" begins if a sensor that starts at `sensorStartMs` stays silent. */
+/** Returns when "No reading" begins if a sensor that starts at `sensorStartMs` reports nothing. */
 export function getSignalExpiryMs(signal: SignalState, sensorStartMs: number): number {
   return Math.max(signal.lastValidMs, sensorStartMs) + READING_HOLD_MS;
 }
@@ -76,16 +76,17 @@ export function advanceSignal(
   }
 }
 
-/** Returns whether readings have been missing for so long that an alert or episode is abandoned. */
+/** Returns whether readings have been missing for so long that an alert or episode is discarded. */
 export function isSignalLost(signal: SignalState, monotonicMs: number): boolean {
   return signal.status !== 'valid' && monotonicMs >= signal.missingSinceMs + SIGNAL_LOSS_TIMEOUT_MS;
 }
 
-/** Returns whether the watch has been worn without a valid reading for long enough to say so. */
+/** Returns whether the watch has been worn without a valid reading for `NOTICE_TIMEOUT_MS`. */
 export function isNoReadingNoticeDue(signal: SignalState, monotonicMs: number): boolean {
   return signal.status === 'noReading' && monotonicMs >= signal.lastValidMs + NOTICE_TIMEOUT_MS;
 }
 
+/** Returns when `signal` next expires, counts as lost or calls for the notice, without an input. */
 export function getSignalDeadline(
   signal: SignalState,
   sensorStartMs: number,

@@ -1,6 +1,6 @@
 import type { DailySummary } from '../records';
 import type { Settings } from '../settings';
-import type { EngineState } from './engineState';
+import { isSilenced, type EngineState } from './engineState';
 
 const BUDGET_WARNING_FRACTION = 0.75;
 
@@ -17,10 +17,6 @@ function hasCrossedBudget(
     previous.minutesAbove < thresholdMin &&
     summary.minutesAbove >= thresholdMin
   );
-}
-
-export function isSilenced({ quietUntil, alert }: EngineState): boolean {
-  return quietUntil !== null || alert.phase === 'snoozed' || alert.phase === 'off';
 }
 
 /** Returns the optional vibration that the step from `previous` to `state` calls for. */

@@ -76,13 +76,21 @@ describe('escalation', () => {
 });
 
 describe('a reading at or below the limit', () => {
-  it.each(ESCALATING_PHASES)('ends $phase and logs below', ({ durationSec }) => {
+  it.each(ESCALATING_PHASES)('ends $phase', ({ durationSec }) => {
     const monitor = createTestMonitor();
     monitor.simulateHeartRate({ bpm: 110, durationSec });
 
     monitor.simulateHeartRate({ bpm: 100 });
 
     expect(monitor.getMonitorState()).toMatchObject({ phase: 'watching', nudgeCount: 0 });
+  });
+
+  it.each(ESCALATING_PHASES)('logs below in $phase', ({ durationSec }) => {
+    const monitor = createTestMonitor();
+    monitor.simulateHeartRate({ bpm: 110, durationSec });
+
+    monitor.simulateHeartRate({ bpm: 100 });
+
     expect(monitor.eventTimes.at(-1)).toBe(`below at ${durationSec}`);
   });
 
@@ -232,7 +240,7 @@ describe('with isAlarmEnabled off', () => {
     expect(monitor.eventTimes).toEqual(['nudge at 10', 'nudge at 70', 'nudge at 130']);
   });
 
-  it('an alarm in progress gives way to a nudge one interval later', () => {
+  it('an alarm in progress is replaced by a nudge one interval later', () => {
     const monitor = createTestMonitor({ nudgesBeforeAlarm: 1 });
     monitor.simulateHeartRate({ bpm: 110, durationSec: 100 });
 

@@ -74,7 +74,7 @@ describe('skippedQuietHoursDate', () => {
 describe('quiet time', () => {
   const MUTE = { alertsMutedUntil: Date.parse('2027-01-09T10:05:00Z') };
 
-  it('holds back every alert until it ends, and then applies the full delay', () => {
+  it('suppresses every alert until it ends, and then applies the full delay', () => {
     const monitor = createTestMonitor(MUTE);
 
     monitor.simulateHeartRate({ bpm: 120, durationSec: 320 });

@@ -36,7 +36,7 @@ describe('a recovery episode', () => {
     ]);
   });
 
-  it('continues through a dip shorter than 60 s', () => {
+  it('continues through less than 60 s under the limit', () => {
     const monitor = createMonitorAfterExertion();
     monitor.simulateHeartRate({ bpm: 95, durationSec: 30 });
     monitor.simulateHeartRate({ bpm: 105, durationSec: 10 });

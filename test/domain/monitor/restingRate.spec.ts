@@ -14,7 +14,7 @@ describe('getRestingBpm', () => {
     { readingCount: 99, expected: null },
     { readingCount: 100, expected: 69 },
     { readingCount: 101, expected: 70 },
-  ])('is $expected for $readingCount calm readings', ({ readingCount, expected }) => {
+  ])('is $expected for $readingCount readings without activity', ({ readingCount, expected }) => {
     expect(getRestingBpm([createReadings(readingCount).reverse()])).toBe(expected);
   });
 

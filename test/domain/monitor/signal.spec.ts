@@ -168,13 +168,21 @@ describe('"No reading"', () => {
     expect(isAlarmOn(monitor.getState())).toBe(true);
   });
 
-  it('returns to watching after 2 min without logging below', () => {
+  it('returns to watching after 2 min', () => {
     const monitor = createAlarmingMonitor();
     monitor.dispatchAction({ type: 'wrist', isWorn: false });
 
     monitor.advanceSeconds(120);
 
     expect(monitor.getPhase()).toBe('watching');
+  });
+
+  it('logs no below event when it ends an alarm', () => {
+    const monitor = createAlarmingMonitor();
+    monitor.dispatchAction({ type: 'wrist', isWorn: false });
+
+    monitor.advanceSeconds(120);
+
     expect(monitor.eventTimes.at(-1)).toBe('alarm at 190');
   });
 

@@ -1,12 +1,19 @@
 import { createTestWatch, listEventTypes } from '../../support/createTestWatch';
 
 describe.each(['restartApp', 'reboot'])('after %s', (restart) => {
-  it('monitoring resumes without a second start event', () => {
+  it('monitoring resumes', () => {
     const watch = createTestWatch();
 
     watch[restart]();
 
     expect(watch.getPhase()).toBe('watching');
+  });
+
+  it('no second start event is logged', () => {
+    const watch = createTestWatch();
+
+    watch[restart]();
+
     expect(listEventTypes(watch)).toEqual(['start']);
   });
 

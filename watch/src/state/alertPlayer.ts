@@ -1,15 +1,15 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import type { MonitorResult } from '~/domain/monitor/advanceMonitor';
-import { isAlarmOn, isAlertActive } from '~/domain/monitor/engineState';
+import { isAlarmOn, isAlertActive, isSilenced } from '~/domain/monitor/engineState';
 import { getOutputChannels, type AlertKind, type OutputChannels } from '~/domain/monitor/output';
-import { isSilenced, type StatusVibration } from '~/domain/monitor/statusVibration';
+import type { StatusVibration } from '~/domain/monitor/statusVibration';
 import type { Settings } from '~/domain/settings';
 import { getAlertEffect, STATUS_EFFECTS } from '../services/alertEffects';
 import type { AlertOutput } from '../services/alertOutput';
 
 const NUDGE_DURATION_MS = 1000;
 
-/** Keeps vibration and sound in step with the monitor. */
+/** Starts and stops vibration and sound to match the monitor's state. */
 export function createAlertPlayer(alertOutput: AlertOutput) {
   // The previous JavaScript instance may have left an alarm running.
   let mayBePlaying = true;

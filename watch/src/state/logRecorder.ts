@@ -2,6 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import { addReadingToBuckets } from '~/domain/dayLog';
 import type { MonitorResult } from '~/domain/monitor/advanceMonitor';
 import { isAlertActive, type EngineState } from '~/domain/monitor/engineState';
+import type { MonitorEvent, Reading, Stored } from '~/domain/records';
 import { MS_PER_SEC } from '~/domain/time';
 import type { WatchEndpoint } from '~/services/sync/watchEndpoint';
 import type { WatchState } from './watchRuntime';
@@ -29,19 +30,18 @@ function hasVisibleChange(
 export function createLogRecorder(endpoint: WatchEndpoint, store: StoreApi<WatchState>) {
   let lastSendMs = 0;
 
-  function saveResult(
-    previous: EngineState,
-    { state, records, closedSummary }: MonitorResult,
-  ): void {
-    const newEvents = endpoint.saveRecords(records);
+  function saveSummaries(previous: EngineState, { state, closedSummary }: MonitorResult): void {
     for (const summary of [closedSummary, state.summary]) {
       // A day that was not monitored has no summary, so that it is not drawn as zero.
-      if (summary && summary !== previous.summary && summary.minutesMonitored > 0)
+      if (summary && summary !== previous.summary && summary.minutesMonitored > 0) {
         endpoint.saveSummary(summary);
+      }
     }
+  }
 
+  function updateToday(readings: Reading[], newEvents: Stored<MonitorEvent>[]): void {
     const { buckets, events } = store.getState();
-    const nextBuckets = records.readings.reduce(addReadingToBuckets, buckets);
+    const nextBuckets = readings.reduce(addReadingToBuckets, buckets);
     if (nextBuckets !== buckets) store.setState({ buckets: nextBuckets });
     if (newEvents.length > 0) store.setState({ events: [...events, ...newEvents] });
   }
@@ -53,7 +53,10 @@ export function createLogRecorder(endpoint: WatchEndpoint, store: StoreApi<Watch
 
   return {
     recordResult(previous: EngineState, result: MonitorResult): void {
-      saveResult(previous, result);
+      const newEvents = endpoint.saveRecords(result.records);
+      saveSummaries(previous, result);
+      updateToday(result.records.readings, newEvents);
+
       if (!hasVisibleChange(previous, result) && !isSendDue(previous, result.state)) return;
       lastSendMs = result.state.now.monotonicMs;
       endpoint.sendRecords();

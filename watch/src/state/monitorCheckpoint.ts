@@ -15,7 +15,7 @@ export function createMonitorCheckpoint(valueStore: ValueStore) {
   };
 
   return {
-    getSaved: () => saved,
+    getSavedState: () => saved,
     saveState({ phase, snoozeUntil }: MonitorState): void {
       const isMonitoring = phase !== 'off';
       if (isMonitoring === saved.isMonitoring && snoozeUntil === saved.snoozeUntil) return;

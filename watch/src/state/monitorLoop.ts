@@ -1,4 +1,3 @@
-import type { StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { getEarliestDeadline } from '~/domain/deadline';
 import { advanceMonitor, type MonitorResult } from '~/domain/monitor/advanceMonitor';
@@ -7,23 +6,12 @@ import type { MonitorAction } from '~/domain/monitor/input';
 import { getNextDeadline } from '~/domain/monitor/nextDeadline';
 import type { WatchStatus } from '~/domain/status';
 import { getLocalDate } from '~/domain/time';
-import type { Localizer } from '~/i18n/localizer';
-import type { ValueStore } from '~/services/storage/valueStore';
-import type { WatchEndpoint } from '~/services/sync/watchEndpoint';
 import { createAlertPlayer } from './alertPlayer';
 import { createLogRecorder } from './logRecorder';
 import { createMonitorCheckpoint } from './monitorCheckpoint';
 import { createNotifier } from './notifier';
 import { openDay } from './openDay';
-import type { WatchServices, WatchState } from './watchRuntime';
-
-interface MonitorLoopOptions {
-  services: WatchServices;
-  localizer: Localizer;
-  valueStore: ValueStore;
-  endpoint: WatchEndpoint;
-  store: StoreApi<WatchState>;
-}
+import type { WatchDependencies } from './watchRuntime';
 
 /** Passes each input through `advanceMonitor` and applies the result to the services and the store. */
 export function createMonitorLoop({
@@ -32,7 +20,7 @@ export function createMonitorLoop({
   valueStore,
   endpoint,
   store,
-}: MonitorLoopOptions) {
+}: WatchDependencies) {
   const { clock, scheduler, sensors, logger } = services;
   const alertPlayer = createAlertPlayer(services.alertOutput);
   const notifier = createNotifier(services.notifications, localizer);
@@ -40,6 +28,7 @@ export function createMonitorLoop({
   const checkpoint = createMonitorCheckpoint(valueStore);
   let engine = createEngineState(clock.getNow(), store.getState().summary);
   let status: WatchStatus | undefined;
+  /** Undefined when the scheduler must be set whatever the next deadline is. */
   let scheduledMs: number | null | undefined;
 
   function updateSensor(previous: EngineState): void {
@@ -65,6 +54,10 @@ export function createMonitorLoop({
     }));
   }
 
+  function saveCheckpoint(): void {
+    checkpoint.saveState(store.getState().monitor);
+  }
+
   function publishStatus(): void {
     const { monitor, permissions, hasHeartRateSensor, isStartBlocked } = store.getState();
     if (
@@ -75,7 +68,6 @@ export function createMonitorLoop({
     ) {
       status = { monitor, permissions, hasHeartRateSensor, isStartBlocked };
     }
-    checkpoint.saveState(monitor);
     endpoint.publishStatus(status);
   }
 
@@ -118,17 +110,25 @@ export function createMonitorLoop({
     if (nextDay) runStep('openDay', () => store.setState(nextDay));
     runStep('recordResult', () => logRecorder.recordResult(previous, result));
     runStep('updateStore', () => updateStore(result));
+    runStep('saveCheckpoint', saveCheckpoint);
     runStep('publishStatus', publishStatus);
     runStep('scheduleDeadline', scheduleDeadline);
   }
 
+  function restoreCheckpoint(): void {
+    const { isMonitoring, snoozeUntil } = checkpoint.getSavedState();
+    if (isMonitoring) dispatchAction({ type: 'restore', snoozeUntil });
+  }
+
   return {
     dispatchAction,
+    restoreCheckpoint,
     playAlert: alertPlayer.playAlert,
-    getCheckpoint: checkpoint.getSaved,
-    /** The scheduler has spent its deadline, so the next one is set even if it has the same value. */
+    /** The deadline has fired, so the next one is set even if it has the same value. */
     clearDeadline: () => {
       scheduledMs = undefined;
     },
   };
 }
+
+export type MonitorLoop = ReturnType<typeof createMonitorLoop>;

@@ -1,5 +1,5 @@
-import { isAlertActive, type EngineState } from '~/domain/monitor/engineState';
 import { isEscalation } from '~/domain/monitor/alert';
+import { isAlertActive, type EngineState } from '~/domain/monitor/engineState';
 import { isNoReadingNoticeDue } from '~/domain/monitor/signal';
 import type { Localizer } from '~/i18n/localizer';
 import type { Notifications } from '../services/notifications';

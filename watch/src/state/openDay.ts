@@ -17,8 +17,9 @@ export function openDay(
   settings: Settings,
 ): Pick<WatchState, 'buckets' | 'events' | 'summary'> {
   const { buckets, events, summary } = log.loadDay(date);
-  if (summary !== null)
+  if (summary !== null) {
     return { buckets, events, summary: applySettingsToSummary(summary, settings) };
+  }
 
   const restingBpm = getRestingBpm(iterateRestingRateReadings(log, date));
   return { buckets, events, summary: createSummary(date, settings, restingBpm) };

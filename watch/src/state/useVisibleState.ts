@@ -3,7 +3,7 @@ import { useWatchRuntime } from './watchContext';
 import type { WatchState } from './watchRuntime';
 
 /**
- * Selects like `useWatchState`, but holds back changes until the screen is on. The pages stay
+ * Selects like `useWatchState`, but defers changes until the screen is on. The pages stay
  * mounted behind an ambient or dark screen, where rendering would only cost battery.
  */
 export function useVisibleState<T>(selector: (state: WatchState) => T): T {

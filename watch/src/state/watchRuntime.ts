@@ -6,8 +6,10 @@ import type { PermissionName, WatchStatus } from '~/domain/status';
 import type { Localizer } from '~/i18n/localizer';
 import type { PlatformServices } from '~/services/platform/platformServices';
 import type { StorageProblem } from '~/services/storage/keyValueStore';
+import type { ValueStore } from '~/services/storage/valueStore';
 import type { ConnectionStatus } from '~/services/sync/pushChannel';
 import type { RemoteLauncher } from '~/services/sync/remoteLauncher';
+import type { WatchEndpoint } from '~/services/sync/watchEndpoint';
 import type { AlertOutput } from '../services/alertOutput';
 import type { Display, ScreenState } from '../services/display';
 import type { ForegroundService } from '../services/foregroundService';
@@ -36,6 +38,15 @@ export interface WatchState extends WatchStatus, Pick<DayLog, 'buckets' | 'event
   screenState: ScreenState;
   connectionStatus: ConnectionStatus;
   storageProblem: StorageProblem | null;
+}
+
+/** What the parts of the runtime share. */
+export interface WatchDependencies {
+  services: WatchServices;
+  localizer: Localizer;
+  valueStore: ValueStore;
+  endpoint: WatchEndpoint;
+  store: StoreApi<WatchState>;
 }
 
 export interface WatchRuntime {
