@@ -37,7 +37,8 @@ export function createPhoneCore(services: PlatformServices): PhoneCore {
     if (!shallow(state, store.getState())) store.setState(state);
   }
 
-  function publishAfter<Args extends unknown[], Result>(action: (...args: Args) => Result) {
+  /** Returns a function that runs `action` and then `publishState`. */
+  function wrapAction<Args extends unknown[], Result>(action: (...args: Args) => Result) {
     return (...args: Args): Result => {
       const result = action(...args);
       publishState();
@@ -59,7 +60,7 @@ export function createPhoneCore(services: PlatformServices): PhoneCore {
 
   const subscriptions = [
     endpoint.onRemoteChange(publishState),
-    scheduler.onDeadline(publishAfter(endpoint.handleDeadline)),
+    scheduler.onDeadline(wrapAction(endpoint.handleDeadline)),
     valueStore.onProblemChange((problem) => {
       // Screens read the log while they render, and React forbids an update during a render.
       if (problem === 'unreadable') void Promise.resolve().then(publishProblem);
@@ -72,16 +73,16 @@ export function createPhoneCore(services: PlatformServices): PhoneCore {
     store,
     log: log.reader,
     valueStore,
-    updateSettings: publishAfter(endpoint.updateSettings),
-    setRunning: publishAfter(endpoint.setRunning),
-    sendCommand: publishAfter(endpoint.sendCommand),
+    updateSettings: wrapAction(endpoint.updateSettings),
+    setRunning: wrapAction(endpoint.setRunning),
+    sendCommand: wrapAction(endpoint.sendCommand),
     deleteLog,
     completeFirstRun() {
       valueStore.writeValue(APP_STORE_ID, FIRST_RUN_KEY, true);
       store.setState({ isFirstRunComplete: true });
     },
     dismissStorageProblem: valueStore.dismissProblem,
-    refreshSync: publishAfter(endpoint.retryUnconfirmed),
+    refreshSync: wrapAction(endpoint.sendEarlyRetries),
     onLogDelete: deletions.subscribe,
     dispose() {
       subscriptions.forEach((unsubscribe) => unsubscribe());

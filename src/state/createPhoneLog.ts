@@ -1,8 +1,7 @@
 import { isDateInScope } from '~/domain/logScope';
 import type { LogScope } from '~/domain/records';
 import { getLocalDate, type LocalDate } from '~/domain/time';
-import { listReadings } from '~/services/storage/chunk';
-import { addChunkToDay } from '~/services/storage/createLogReader';
+import { addChunkToDay, listReadings } from '~/services/storage/chunk';
 import { createRecordLog } from '~/services/storage/recordLog';
 import { readingSchema } from '~/services/storage/recordSchemas';
 import type { ValueStore } from '~/services/storage/valueStore';
@@ -22,12 +21,14 @@ export function createPhoneLog(valueStore: ValueStore, initialDate: LocalDate) {
     valueStore.readValue(LATEST_READING_STORE_ID, LATEST_READING_KEY, readingSchema) ?? null;
 
   function applyChange(change: LogChange): void {
-    if (change.type === 'records')
-      latestReading = listReadings(change.chunk).at(-1) ?? latestReading;
-
-    if (change.date !== today.date) historyRevision += 1;
-    else if (change.type === 'summary') today = { ...today, summary: log.loadSummary(today.date) };
-    else today = addChunkToDay(today, change.chunk, change.installId);
+    const isToday = change.date === today.date;
+    if (!isToday) historyRevision += 1;
+    if (change.type === 'summary') {
+      if (isToday) today = { ...today, summary: log.loadSummary(today.date) };
+      return;
+    }
+    latestReading = listReadings(change.chunk).at(-1) ?? latestReading;
+    if (isToday) today = addChunkToDay(today, change.chunk, change.installId);
   }
 
   function saveBatch(batch: Batch): boolean {

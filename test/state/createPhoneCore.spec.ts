@@ -16,7 +16,7 @@ describe('createPhoneCore', () => {
     expect(phone.runtime.store.getState().today).toMatchObject({ date: '2027-01-10', events: [] });
   });
 
-  it('restores what it last heard from the watch', () => {
+  it('restores what it last received from the watch', () => {
     const { timeline, phone } = createOfflinePair();
     timeline.advanceBy(MS_PER_HOUR);
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { addReadingToBuckets, type DayLog } from '~/domain/dayLog';
 import type { MonitorEvent, Reading, RecoveryEpisode, Stored } from '~/domain/records';
 import type { ZonedTime } from '~/domain/time';
 import { PACKED_READING_LENGTH, packedReadingsSchema, unpackReadings } from './readingCodec';
@@ -80,4 +81,18 @@ export function listRecordTimes(chunk: Chunk): number[] {
     ...chunk.events.map(({ ts }) => ts),
     ...chunk.episodes.map(({ backUnder }) => backUnder),
   ];
+}
+
+function appendItems<T>(items: readonly T[], newItems: T[]): readonly T[] {
+  return newItems.length === 0 ? items : items.concat(newItems);
+}
+
+/** Each field of `day` that `chunk` does not change keeps its identity. */
+export function addChunkToDay(day: DayLog, chunk: Chunk, installId: string): DayLog {
+  return {
+    ...day,
+    buckets: listReadings(chunk).reduce(addReadingToBuckets, day.buckets),
+    events: appendItems(day.events, listStoredEvents(chunk, installId)),
+    episodes: appendItems(day.episodes, listStoredEpisodes(chunk, installId)),
+  };
 }

@@ -12,6 +12,7 @@ export interface Partition {
 const getStoreId = (date: LocalDate) => `day-${date}`;
 const formatKey = (installId: string, firstSeq: number) => `${installId}/${firstSeq}`;
 
+/** Also parses the key of an unreadable chunk, which has a prefix. */
 function parseKey(key: string) {
   const [installId = '', firstSeq] = key.split('/').slice(-2);
   return { installId, firstSeq: Number(firstSeq) };

@@ -1,31 +1,10 @@
-import { addReadingToBuckets, createEmptyDayLog, type DayLog } from '~/domain/dayLog';
+import { createEmptyDayLog, type DayLog } from '~/domain/dayLog';
 import type { Reading, Stored } from '~/domain/records';
-import {
-  listReadings,
-  listStoredEpisodes,
-  listStoredEvents,
-  listStoredReadings,
-  sliceChunk,
-  type Chunk,
-} from './chunk';
+import { addChunkToDay, listReadings, listStoredReadings, sliceChunk } from './chunk';
 import type { ChunkStore } from './chunkStore';
 import type { LogReader } from './logReader';
 import type { OverviewStore } from './overviewStore';
 import type { SegmentIndex } from './segmentIndex';
-
-function appendItems<T>(items: readonly T[], newItems: T[]): readonly T[] {
-  return newItems.length === 0 ? items : items.concat(newItems);
-}
-
-/** Each field of `day` that `chunk` does not change keeps its identity. */
-export function addChunkToDay(day: DayLog, chunk: Chunk, installId: string): DayLog {
-  return {
-    ...day,
-    buckets: listReadings(chunk).reduce(addReadingToBuckets, day.buckets),
-    events: appendItems(day.events, listStoredEvents(chunk, installId)),
-    episodes: appendItems(day.episodes, listStoredEpisodes(chunk, installId)),
-  };
-}
 
 export function createLogReader(
   chunkStore: ChunkStore,

@@ -6,7 +6,7 @@ import type {
   RecoveryEpisode,
   Stored,
 } from '~/domain/records';
-import { getLocalDate, type LocalDate, type ZonedTime } from '~/domain/time';
+import { getLocalDate, type LocalDate } from '~/domain/time';
 import type { PlatformServices } from '../platform/platformServices';
 import { countRecords, createChunk, createRecordId, getLastSeq, type Chunk } from './chunk';
 import { canPackReading, packReading } from './readingCodec';
@@ -19,6 +19,11 @@ const MAX_CHUNK_RECORD_COUNT = 64;
 
 /** Power loss can undo writes that the phone has seen, so a launch skips this many numbers. */
 const LAUNCH_SEQ_GAP = 100_000;
+
+/** A chunk numbers its readings first, then its events, then its episodes. */
+function canAppendReading(chunk: Chunk, reading: Reading): boolean {
+  return chunk.events.length === 0 && chunk.episodes.length === 0 && canPackReading(reading, chunk);
+}
 
 /** Numbers the records that the watch makes, and appends them to `log`. */
 export function createLogWriter(
@@ -33,7 +38,8 @@ export function createLogWriter(
   let openChunk: Chunk | null = null;
   let lastSummary: VersionedSummary | undefined;
 
-  function getSegment(date: LocalDate): Segment {
+  /** Returns the open segment if it has `date`, and otherwise starts a new one. */
+  function selectSegment(date: LocalDate): Segment {
     const segment = log.getOpenSegment();
     if (segment?.date === date) return segment;
     openChunk = null;
@@ -41,46 +47,35 @@ export function createLogWriter(
     return { date, installId, firstSeq: lastSeq };
   }
 
-  function appendRecord(
-    time: ZonedTime,
-    canAppend: (chunk: Chunk) => boolean,
-    append: (chunk: Chunk) => Chunk,
-  ): void {
-    const segment = getSegment(getLocalDate(time));
-    openChunk = append(
-      openChunk && countRecords(openChunk) < MAX_CHUNK_RECORD_COUNT && canAppend(openChunk)
-        ? openChunk
-        : createChunk(lastSeq + 1, time),
-    );
-    lastSeq = getLastSeq(openChunk);
-    log.saveChunk(segment, openChunk);
-    if (log.getOpenSegment() !== segment) openChunk = null;
+  function saveChunk(segment: Segment, chunk: Chunk): void {
+    lastSeq = getLastSeq(chunk);
+    log.saveChunk(segment, chunk);
+    // A failed write can leave another segment open, to which this chunk does not belong.
+    const isSegmentOpen = log.getOpenSegment() === segment;
+    openChunk = isSegmentOpen && countRecords(chunk) < MAX_CHUNK_RECORD_COUNT ? chunk : null;
   }
 
   function saveReading(reading: Reading): void {
-    appendRecord(
-      reading,
-      (chunk) =>
-        chunk.events.length + chunk.episodes.length === 0 && canPackReading(reading, chunk),
-      (chunk) => ({ ...chunk, readings: chunk.readings + packReading(reading, chunk) }),
-    );
+    const segment = selectSegment(getLocalDate(reading));
+    const chunk =
+      openChunk && canAppendReading(openChunk, reading)
+        ? openChunk
+        : createChunk(lastSeq + 1, reading);
+    saveChunk(segment, { ...chunk, readings: chunk.readings + packReading(reading, chunk) });
   }
 
   function saveEvent(event: MonitorEvent): Stored<MonitorEvent> {
-    appendRecord(
-      event,
-      (chunk) => chunk.episodes.length === 0,
-      (chunk) => ({ ...chunk, events: [...chunk.events, event] }),
-    );
+    const segment = selectSegment(getLocalDate(event));
+    const chunk = openChunk?.episodes.length === 0 ? openChunk : createChunk(lastSeq + 1, event);
+    saveChunk(segment, { ...chunk, events: [...chunk.events, event] });
     return { ...event, id: createRecordId(installId, lastSeq) };
   }
 
   function saveEpisode(episode: RecoveryEpisode): void {
-    appendRecord(
-      { ts: episode.backUnder, utcOffsetMin: episode.utcOffsetMin },
-      () => true,
-      (chunk) => ({ ...chunk, episodes: [...chunk.episodes, episode] }),
-    );
+    const time = { ts: episode.backUnder, utcOffsetMin: episode.utcOffsetMin };
+    const segment = selectSegment(getLocalDate(time));
+    const chunk = openChunk ?? createChunk(lastSeq + 1, time);
+    saveChunk(segment, { ...chunk, episodes: [...chunk.episodes, episode] });
   }
 
   function saveRecords({ readings, events, episodes }: LogRecords): Stored<MonitorEvent>[] {
@@ -91,7 +86,7 @@ export function createLogWriter(
   }
 
   function saveSummary(value: DailySummary): void {
-    const segment = getSegment(value.date);
+    const segment = selectSegment(value.date);
     const previous =
       lastSummary?.value.date === value.date ? lastSummary : log.readSummary(segment);
     lastSummary = { revision: Math.max(previous?.revision ?? 0, lastSeq) + 1, value };

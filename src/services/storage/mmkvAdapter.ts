@@ -22,7 +22,7 @@ export function createMmkvStorage(mmkv: MmkvModule): Storage {
   /** Least recently used first. */
   const mappedInstances = new Set<MmkvInstance>();
 
-  function markUsed(instance: MmkvInstance): void {
+  function markInstanceUsed(instance: MmkvInstance): void {
     mappedInstances.delete(instance);
     mappedInstances.add(instance);
     for (const oldest of mappedInstances) {
@@ -37,7 +37,7 @@ export function createMmkvStorage(mmkv: MmkvModule): Storage {
     const instance =
       instances.get(id) ?? mmkv.createMMKV({ id, recoveryStrategy: 'recover-on-error' });
     instances.set(id, instance);
-    markUsed(instance);
+    markInstanceUsed(instance);
     return instance;
   }
 

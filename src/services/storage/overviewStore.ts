@@ -88,7 +88,7 @@ export function createOverviewStore(valueStore: ValueStore) {
     return updateMedians(date, date);
   }
 
-  /** Leaves no trace of the date's previous summary and episodes. */
+  /** Erases the date's previous summary and episodes from the store's file. */
   function replaceDay(
     partition: Partition,
     summary: VersionedSummary | undefined,
@@ -96,11 +96,12 @@ export function createOverviewStore(valueStore: ValueStore) {
   ): boolean {
     const { date } = partition;
     episodesByDate.delete(date);
+    const newValues: Record<string, unknown> = {};
+    if (summary) newValues[getSummaryKey(partition)] = summary;
+    newValues[getEpisodesKey(date)] = episodes;
     return (
-      valueStore.rewriteStore(getStoreId(date), (key) => !key.includes(date), {
-        ...(summary && { [getSummaryKey(partition)]: summary }),
-        [getEpisodesKey(date)]: episodes,
-      }) && updateMedians(date, date)
+      valueStore.rewriteStore(getStoreId(date), (key) => !key.includes(date), newValues) &&
+      updateMedians(date, date)
     );
   }
 
@@ -108,11 +109,11 @@ export function createOverviewStore(valueStore: ValueStore) {
     const [firstDate, lastDate] = extent(dates);
     if (firstDate === undefined) return true;
     episodesByDate.clear();
-    return (
-      [...group(dates, getStoreId)].every(([storeId, weekDates]) =>
-        valueStore.rewriteStore(storeId, (key) => !weekDates.some((date) => key.includes(date))),
-      ) && updateMedians(firstDate, lastDate)
-    );
+    for (const [storeId, weekDates] of group(dates, getStoreId)) {
+      const shouldKeep = (key: string) => !weekDates.some((date) => key.includes(date));
+      if (!valueStore.rewriteStore(storeId, shouldKeep)) return false;
+    }
+    return updateMedians(firstDate, lastDate);
   }
 
   return {

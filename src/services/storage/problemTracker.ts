@@ -3,8 +3,8 @@ import type { Logger } from '../platform/logger';
 import type { StorageProblem } from './keyValueStore';
 
 /**
- * On a full disk, a store with room in its file still accepts writes. Such writes end a failure
- * only after this many in a row, so that the warning does not flicker.
+ * On a full disk, a store with free space in its file still accepts writes. Such writes end a
+ * failure only after this many in a row, so that the warning does not flicker.
  */
 const RECOVERY_WRITE_COUNT = 10;
 

@@ -19,20 +19,22 @@ export function createRecordLog(valueStore: ValueStore) {
 
   const getEndSeq = (installId: string) => index.getCursor()[installId] ?? 0;
 
-  function isOpen({ installId, firstSeq }: Segment): boolean {
+  function isSegmentOpen({ installId, firstSeq }: Segment): boolean {
     const segment = index.getOpenSegment();
     return segment?.firstSeq === firstSeq && segment.installId === installId;
   }
 
   function openSegment(segment: Segment): boolean {
     return (
-      isOpen(segment) || (overviewStore.writeMedian(segment.date) && index.openSegment(segment))
+      isSegmentOpen(segment) ||
+      (overviewStore.writeMedian(segment.date) && index.openSegment(segment))
     );
   }
 
   /** Stores the records of `chunk` that follow the end of the log. It must have at least one. */
   function saveChunk(segment: Segment, chunk: Chunk): boolean {
     const { date, installId } = segment;
+    // A longer version of the last chunk replaces it, so that appends do not add keys.
     const newChunk = chunkStore.isLastChunk(segment, chunk)
       ? chunk
       : sliceChunk(chunk, getEndSeq(installId));
@@ -46,7 +48,7 @@ export function createRecordLog(valueStore: ValueStore) {
   }
 
   function saveSummary(segment: Segment, summary: VersionedSummary): boolean {
-    const isClosed = !isOpen(segment) && segment.firstSeq < getEndSeq(segment.installId);
+    const isClosed = !isSegmentOpen(segment) && segment.firstSeq < getEndSeq(segment.installId);
     return (
       (isClosed ? index.addSegment(segment) : openSegment(segment)) &&
       overviewStore.writeSummary(segment, summary)

@@ -8,6 +8,7 @@ import {
   type RecoveryEpisode,
 } from '~/domain/records';
 
+/** A packed reading stores the index, so the order is part of the storage format. */
 export const ACCURACIES = ['low', 'medium', 'high'] as const;
 
 export const dateSchema = z.iso.date();

@@ -9,7 +9,7 @@ const TARGET_KEY = 'journal-target';
 /**
  * Adds an atomic rewrite to `storage`. Only erasing a whole store takes a value out of its file, so
  * the values that stay are first copied to a journal. From the commit until they have been copied
- * back, the journal stands in for the store, and a crash or failed write loses none of them.
+ * back, reads and writes of the store go to the journal, so a crash or failed write loses none.
  */
 export function createRewritableStorage(storage: Storage) {
   let targetId = storage.hasStore(JOURNAL_STORE_ID)
@@ -44,7 +44,7 @@ export function createRewritableStorage(storage: Storage) {
     targetId = undefined;
   }
 
-  /** Leaves `entries`, and no trace of any other value, in the store. Throws when a write fails. */
+  /** Erases the store's file and writes `entries` to it. Throws when a write fails. */
   function rewriteStore(storeId: string, entries: StoreEntry[]): void {
     flushJournal();
     if (entries.length === 0) {

@@ -6,7 +6,8 @@ const CHECKSUM_LENGTH = 8;
 const HEADER_LENGTH = `${FORMAT_VERSION}::`.length + CHECKSUM_LENGTH;
 
 export function getChecksum(text: string): string {
-  return (getCrc32(text) >>> 0).toString(16).padStart(CHECKSUM_LENGTH, '0');
+  const unsignedCrc = getCrc32(text) >>> 0;
+  return unsignedCrc.toString(16).padStart(CHECKSUM_LENGTH, '0');
 }
 
 function createHeader(json: string): string {

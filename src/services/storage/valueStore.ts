@@ -11,6 +11,8 @@ export const APP_STORE_ID = 'app';
 
 const UNREADABLE_KEY_PREFIX = 'unreadable/';
 
+const formatPath = (storeId: string, key: string) => `${storeId}/${key}`;
+
 /**
  * Versioned, checksummed JSON values. No method throws: a failure is logged and becomes the
  * problem, and each method that writes returns whether it succeeded.
@@ -40,7 +42,7 @@ export interface ValueStore {
 export function createValueStore(deviceStorage: Storage, logger: Logger): ValueStore {
   const storage = createRewritableStorage(deviceStorage);
   const tracker = createProblemTracker(logger);
-  /** `<storeId>/<key>` of each unreadable value that a failed write has left under its own key. */
+  /** The path of each unreadable value that a failed write has left under its own key. */
   const unreadablePaths = new Set<string>();
 
   function attemptWrite(storeId: string, write: () => void): boolean {
@@ -64,14 +66,14 @@ export function createValueStore(deviceStorage: Storage, logger: Logger): ValueS
   }
 
   function quarantineIfUnreadable(storeId: string, key: string): void {
-    if (unreadablePaths.size === 0 || !unreadablePaths.has(`${storeId}/${key}`)) return;
+    if (unreadablePaths.size === 0 || !unreadablePaths.has(formatPath(storeId, key))) return;
     const store = storage.openStore(storeId);
     const text = store.getString(key);
     if (text !== undefined) {
       store.setString(`${UNREADABLE_KEY_PREFIX}${getChecksum(text)}/${key}`, text);
       store.removeKey(key);
     }
-    unreadablePaths.delete(`${storeId}/${key}`);
+    unreadablePaths.delete(formatPath(storeId, key));
   }
 
   return {
@@ -79,8 +81,8 @@ export function createValueStore(deviceStorage: Storage, logger: Logger): ValueS
       const text = attemptRead(storeId, key, () => storage.findStore(storeId)?.getString(key));
       if (text === undefined) return undefined;
       const value = decodeValue(text, schema);
-      if (value === undefined && !unreadablePaths.has(`${storeId}/${key}`)) {
-        unreadablePaths.add(`${storeId}/${key}`);
+      if (value === undefined && !unreadablePaths.has(formatPath(storeId, key))) {
+        unreadablePaths.add(formatPath(storeId, key));
         attemptWrite(storeId, () => quarantineIfUnreadable(storeId, key));
         tracker.reportUnreadable(storeId, key);
       }
@@ -91,10 +93,10 @@ export function createValueStore(deviceStorage: Storage, logger: Logger): ValueS
         quarantineIfUnreadable(storeId, key);
         storage.openStore(storeId).setString(key, encodeValue(value));
       }),
-    listKeys: (storeId) =>
-      (attemptRead(storeId, '*', () => storage.listKeys(storeId)) ?? []).filter(
-        (key) => !key.startsWith(UNREADABLE_KEY_PREFIX),
-      ),
+    listKeys(storeId) {
+      const keys = attemptRead(storeId, '*', () => storage.listKeys(storeId)) ?? [];
+      return keys.filter((key) => !key.startsWith(UNREADABLE_KEY_PREFIX));
+    },
     rewriteStore: (storeId, shouldKeep, newValues = {}) =>
       attemptWrite(storeId, () => {
         const keptEntries = storage.listEntries(storeId).filter(([key]) => shouldKeep(key));

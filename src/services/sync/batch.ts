@@ -4,6 +4,7 @@ import type { RecordLog } from '../storage/recordLog';
 import type { Batch, BatchSegment } from './messages';
 import { MAX_PAYLOAD_BYTES } from './messenger';
 
+/** Reserved for the fields of a batch message other than `segments`. */
 const ENVELOPE_BYTES = 500;
 
 /** A part of a batch that the log did not hold before. */

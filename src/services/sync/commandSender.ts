@@ -6,11 +6,10 @@ import { COMMAND_TIMEOUT_MS, type WatchCommand } from './watchCommand';
 interface PendingCommand {
   command: WatchCommand;
   requestedMs: number;
-  isSent: boolean;
   resolve: (isConfirmed: boolean) => void;
 }
 
-/** Sends each command once, and reports whether the watch confirmed it in time. */
+/** Sends each command without retries, and reports whether the watch confirmed it in time. */
 export function createCommandSender({
   clock,
   idGenerator,
@@ -32,15 +31,14 @@ export function createCommandSender({
     return new Promise((resolve) => {
       const id = idGenerator.createUuid();
       const requestedMs = clock.getNow().monotonicMs;
-      pendingById.set(id, { command, requestedMs, isSent: false, resolve });
+      pendingById.set(id, { command, requestedMs, resolve });
       sendMessage({ topic: 'clock:request', id });
     });
   }
 
   function handleStamp(id: string, stamp: ClockStamp): void {
     const pending = pendingById.get(id);
-    if (pending === undefined || pending.isSent) return;
-    pending.isSent = true;
+    if (pending === undefined) return;
     const { command } = pending;
     sendMessage({ topic: 'command:run', id, command, ageMs: getAgeMs(pending), stamp });
   }

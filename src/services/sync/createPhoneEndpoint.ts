@@ -1,12 +1,10 @@
 import { z } from 'zod';
 import { getEarliestDeadline } from '~/domain/deadline';
-import type { LogScope } from '~/domain/records';
 import { createEmitter } from '../platform/emitter';
 import type { PlatformServices } from '../platform/platformServices';
-import type { LogCursor } from '../storage/logReader';
 import { APP_STORE_ID, type ValueStore } from '../storage/valueStore';
 import { createCommandSender } from './commandSender';
-import { createDeletionQueue } from './deletionQueue';
+import { createDeletionQueue, type DeletionTarget } from './deletionQueue';
 import {
   runningSchema,
   watchMessageSchema,
@@ -22,10 +20,8 @@ import type { SyncContext } from './syncContext';
 const LAST_SYNC_KEY = 'lastSyncAt';
 
 /** The phone's log, as sync uses it. The methods that write return whether they succeeded. */
-interface SyncedLog {
-  getCursor: () => LogCursor;
+interface SyncedLog extends DeletionTarget {
   saveBatch: (batch: Batch) => boolean;
-  eraseScope: (scope: LogScope) => boolean;
 }
 
 /** The phone's side of the protocol. */
@@ -118,7 +114,7 @@ export function createPhoneEndpoint(
     setRunning: (running: boolean) => state.editValues({ running }),
     sendCommand: commands.sendCommand,
     deleteLog: deletions.deleteLog,
-    retryUnconfirmed: () => retryTimers.forEach((timer) => timer.retryEarly()),
+    sendEarlyRetries: () => retryTimers.forEach((timer) => timer.sendEarlyRetry()),
     getNextDeadline: () => getEarliestDeadline(timers.map((timer) => timer.getDeadline())),
     handleDeadline: () => timers.forEach((timer) => timer.handleDeadline()),
     onRemoteChange: remoteChanges.subscribe,

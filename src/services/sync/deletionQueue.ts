@@ -27,14 +27,14 @@ const queueSchema = z.object({
 });
 type Queue = z.infer<typeof queueSchema>;
 
-interface DeletionTarget {
+export interface DeletionTarget {
   getCursor: () => LogCursor;
   eraseScope: (scope: LogScope) => boolean;
 }
 
 /**
  * Returns the age at `launch` of a deletion from an earlier run. A reboot distorts one clock and a
- * manual change the other, so it takes the larger age, which spares later records.
+ * manual change the other, so it takes the larger age, which keeps later records.
  */
 function estimateAgeMs({ requestedAt }: Deletion, launch: Instant): number {
   const hasRebooted = launch.monotonicMs < requestedAt.monotonicMs;
@@ -46,8 +46,8 @@ function estimateAgeMs({ requestedAt }: Deletion, launch: Instant): number {
 export function createDeletionQueue(context: SyncContext<PhoneMessage>, target: DeletionTarget) {
   const { clock, idGenerator, valueStore, sendMessage } = context;
   const launch = clock.getNow();
-  const restored = valueStore.readValue(APP_STORE_ID, QUEUE_KEY, queueSchema);
-  let queue = restored ?? { logId: idGenerator.createUuid(), pending: [], unerasedScopes: [] };
+  const restoredQueue = valueStore.readValue(APP_STORE_ID, QUEUE_KEY, queueSchema);
+  let queue = restoredQueue ?? { logId: idGenerator.createUuid(), pending: [], unerasedScopes: [] };
   const timer = createRetryTimer(context, () => {
     const [next] = queue.pending;
     if (next) sendMessage({ topic: 'clock:request', id: next.id });
@@ -72,7 +72,7 @@ export function createDeletionQueue(context: SyncContext<PhoneMessage>, target: 
   }
 
   function getAgeMs(deletion: Deletion): number {
-    const requestedMs = restored?.pending.includes(deletion)
+    const requestedMs = restoredQueue?.pending.includes(deletion)
       ? launch.monotonicMs - estimateAgeMs(deletion, launch)
       : deletion.requestedAt.monotonicMs;
     return clock.getNow().monotonicMs - requestedMs;
@@ -80,9 +80,11 @@ export function createDeletionQueue(context: SyncContext<PhoneMessage>, target: 
 
   function deleteLog(scope: LogScope): boolean {
     const deletion = { id: idGenerator.createUuid(), scope, requestedAt: clock.getNow() };
+    // Without a watch the queue never drains, so a deletion replaces those that it contains.
+    const others = queue.pending.filter((other) => !containsScope(scope, other.scope));
     const isQueued = saveQueue({
       logId: deletion.id,
-      pending: [...queue.pending.filter((other) => !containsScope(scope, other.scope)), deletion],
+      pending: [...others, deletion],
       unerasedScopes: [...queue.unerasedScopes, scope],
     });
     if (!isQueued) return false;
@@ -109,7 +111,7 @@ export function createDeletionQueue(context: SyncContext<PhoneMessage>, target: 
     if (next?.id === id && eraseScopes() && saveQueue({ ...queue, pending })) restartSending();
   }
 
-  if (restored === undefined) saveQueue(queue);
+  if (restoredQueue === undefined) saveQueue(queue);
 
   return {
     timer,

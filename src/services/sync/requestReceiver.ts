@@ -6,7 +6,7 @@ import type { SyncContext } from './syncContext';
 const APPLIED_IDS_KEY = 'appliedRequestIds';
 const MAX_APPLIED_ID_COUNT = 32;
 
-/** Applies each deletion and command from the phone once, and tells how old it is. */
+/** Applies each deletion and command from the phone once, and computes its age. */
 export function createRequestReceiver(
   { clock, valueStore, sendMessage }: SyncContext<WatchMessage>,
   sessionId: string,
@@ -18,15 +18,16 @@ export function createRequestReceiver(
     sendMessage({ topic: 'clock:stamp', id, stamp });
   }
 
-  /** `apply` receives the greatest age that the request can have, and returns whether it ran. */
+  /** `applyRequest` receives the request's maximum age, and returns whether it ran. */
   function handleRequest(
     { id, ageMs, stamp }: TimedRequest,
-    apply: (maxAgeMs: number) => boolean,
+    applyRequest: (maxAgeMs: number) => boolean,
   ): void {
     if (!appliedIds.includes(id)) {
       // The monotonic clock may have restarted since an earlier session.
       if (stamp.sessionId !== sessionId) return;
-      if (!apply(clock.getNow().monotonicMs - stamp.monotonicMs + ageMs)) return;
+      const maxAgeMs = clock.getNow().monotonicMs - stamp.monotonicMs + ageMs;
+      if (!applyRequest(maxAgeMs)) return;
       appliedIds = [...appliedIds, id].slice(-MAX_APPLIED_ID_COUNT);
       valueStore.writeValue(APP_STORE_ID, APPLIED_IDS_KEY, appliedIds);
     }

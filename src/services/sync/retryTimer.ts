@@ -21,7 +21,7 @@ export function createRetryTimer(
     if (attempt) send();
   }
 
-  function retryAfter(waitMs: number): void {
+  function sendRetryAfter(waitMs: number): void {
     if (attempt === null || clock.getNow().monotonicMs < attempt.sentMs + waitMs) return;
     sendAttempt(Math.min(2 * attempt.delayMs, MAX_RETRY_DELAY_MS));
   }
@@ -32,8 +32,8 @@ export function createRetryTimer(
       attempt = null;
     },
     getDeadline: () => (attempt && isConnected() ? attempt.sentMs + attempt.delayMs : null),
-    handleDeadline: () => retryAfter(attempt?.delayMs ?? 0),
-    /** Retries ahead of the deadline, unless the reply to the last attempt may be on its way. */
-    retryEarly: () => retryAfter(MIN_RETRY_DELAY_MS),
+    handleDeadline: () => sendRetryAfter(attempt?.delayMs ?? 0),
+    /** Retries ahead of the deadline, unless the reply to the last attempt may be in flight. */
+    sendEarlyRetry: () => sendRetryAfter(MIN_RETRY_DELAY_MS),
   };
 }

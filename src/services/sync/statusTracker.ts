@@ -5,7 +5,7 @@ import { statusReportSchema, type StatusReport } from './messages';
 const REPORT_KEY = 'statusReport';
 
 /** Returns `report` unless `other` is a later one of the same session. */
-function selectNewer(report: StatusReport, other: StatusReport | undefined): StatusReport {
+function selectNewerReport(report: StatusReport, other: StatusReport | undefined): StatusReport {
   return other?.sessionId === report.sessionId && other.revision > report.revision ? other : report;
 }
 
@@ -15,11 +15,13 @@ function selectNewer(report: StatusReport, other: StatusReport | undefined): Sta
  */
 export function createStatusTracker(valueStore: ValueStore, requestReport: () => void) {
   let latest = valueStore.readValue(APP_STORE_ID, REPORT_KEY, statusReportSchema);
-  /** The newest report of an unknown session. It can overtake the answer that verifies it. */
+  /** The newest report of an unknown session. It can arrive before the answer that verifies it. */
   let unverified: StatusReport | undefined;
 
   function saveReport(report: StatusReport): void {
-    const { status } = latest && isSameValue(latest.status, report.status) ? latest : report;
+    // An unchanged status keeps its identity, so that no screen renders again.
+    const status =
+      latest && isSameValue(latest.status, report.status) ? latest.status : report.status;
     latest = { ...report, status };
     valueStore.writeValue(APP_STORE_ID, REPORT_KEY, latest);
   }
@@ -28,10 +30,10 @@ export function createStatusTracker(valueStore: ValueStore, requestReport: () =>
     if (report.sessionId === latest?.sessionId) {
       if (report.revision > latest.revision) saveReport(report);
     } else if (isCurrentReply) {
-      saveReport(selectNewer(report, unverified));
+      saveReport(selectNewerReport(report, unverified));
     } else {
       if (report.sessionId !== unverified?.sessionId) requestReport();
-      unverified = selectNewer(report, unverified);
+      unverified = selectNewerReport(report, unverified);
     }
   }
 

@@ -62,11 +62,11 @@ describe('readings', () => {
     const log = createTestLog();
     const segment = { date: DATE, installId: 'watch', firstSeq: 1 };
     const time = { ts: NOON_TS, utcOffsetMin: 0 };
-    const pack = (bpms: number[]) =>
+    const packBpms = (bpms: number[]) =>
       bpms.map((bpm) => packReading(createReading({ ...time, bpm }), time)).join('');
-    log.saveChunk(segment, { ...createChunk(2, time), readings: pack([70, 71]) });
+    log.saveChunk(segment, { ...createChunk(2, time), readings: packBpms([70, 71]) });
 
-    log.saveChunk(segment, { ...createChunk(3, time), readings: pack([71, 72]) });
+    log.saveChunk(segment, { ...createChunk(3, time), readings: packBpms([71, 72]) });
 
     expect(listBpms(log.reader)).toEqual([70, 71, 72]);
   });
@@ -100,12 +100,19 @@ describe('a corrupt chunk', () => {
     expect(listBpms(createCorruptLog(1).reader)).toHaveLength(128);
   });
 
-  it('is kept and reported', () => {
-    const { reader, storage, valueStore, damagedText } = createCorruptLog(1);
+  it('is kept', () => {
+    const { reader, storage, damagedText } = createCorruptLog(1);
 
     reader.loadDay(DATE);
 
     expect(Object.values(storage.getContents()[`day-${DATE}`] ?? {})).toContain(damagedText);
+  });
+
+  it('is reported', () => {
+    const { reader, valueStore } = createCorruptLog(1);
+
+    reader.loadDay(DATE);
+
     expect(valueStore.getProblem()).toBe('unreadable');
   });
 

@@ -55,7 +55,7 @@ describe.each(['watch', 'phone'] as const)('storage format 1 on the %s', (device
 });
 
 describe('sync from storage format 1', () => {
-  it('opens what the phone last heard, and its pending deletion', () => {
+  it('opens the phone’s sync state', () => {
     expect(launchOnFixture().phone.runtime.store.getState()).toMatchObject({
       lastSyncAt: Date.parse('2027-01-08T10:01:24Z'),
       watchStatus: { monitor: { phase: 'off' } },

@@ -25,7 +25,7 @@ describe.each<[string, (log: TestLog) => void]>([
   ['10,000 readings', (log) => log.saveReadingSeries('2027-01-09T10:00:00Z', 10_000)],
   ['365 days', saveYear],
 ])('a backlog of %s', (_name, saveRecords) => {
-  it('is split into batches that leave room for an envelope within 50 KB', () => {
+  it('is split into batches that leave space for an envelope within 50 KB', () => {
     const watchLog = createTestLog();
     saveRecords(watchLog);
 

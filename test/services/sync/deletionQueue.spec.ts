@@ -3,6 +3,7 @@ import { MS_PER_DAY, MS_PER_MIN } from '~/domain/time';
 import type { Simulation } from '../../../dev/simulation';
 import { createTestPair } from '../../support/createTestPair';
 import { openLog } from '../../support/sync/logContents';
+import { recordMessages } from '../../support/sync/messageLog';
 
 const FIRST_DAY: LogScope = { type: 'day', date: '2027-01-09' };
 const SECOND_DAY: LogScope = { type: 'day', date: '2027-01-10' };
@@ -37,6 +38,23 @@ describe('two queued deletions', () => {
     pair.timeline.advanceBy(0);
 
     expect(listWatchDates(pair)).toEqual(testCase.expectedDates);
+  });
+
+  it.each([
+    { first: FIRST_DAY, second: SECOND_DAY, expectedScopes: [FIRST_DAY, SECOND_DAY] },
+    { first: FIRST_DAY, second: FIRST_DAY, expectedScopes: [FIRST_DAY] },
+    { first: FIRST_DAY, second: EVERYTHING, expectedScopes: [EVERYTHING] },
+    { first: EVERYTHING, second: EVERYTHING, expectedScopes: [EVERYTHING] },
+  ])('of $first and $second are sent as $expectedScopes', ({ first, second, expectedScopes }) => {
+    const { timeline, link, phone } = createOfflinePair();
+    phone.runtime.deleteLog(first);
+    phone.runtime.deleteLog(second);
+    const requests = recordMessages(link, 'log:delete');
+
+    link.setStatus('connected');
+    timeline.advanceBy(0);
+
+    expect(requests.map(({ payload }) => JSON.parse(payload).scope)).toEqual(expectedScopes);
   });
 
   it('are both applied when the first is acknowledged twice', () => {

@@ -18,14 +18,14 @@ function deleteBetweenReadings({ timeline, watch, phone }: Simulation): void {
   watch.runtime.stopMonitoring();
 }
 
-function deleteOffline(): Simulation {
+function deleteLogOffline(): Simulation {
   const pair = createTestPair();
   pair.link.setStatus('outOfRange');
   deleteBetweenReadings(pair);
   return pair;
 }
 
-function reconnect({ timeline, link }: Simulation): void {
+function reconnectLink({ timeline, link }: Simulation): void {
   link.setStatus('connected');
   timeline.advanceBy(0);
 }
@@ -39,31 +39,31 @@ describe('a deletion requested offline', () => {
     ['the watch is set back', ({ watch }) => watch.services.clock.shiftWallClock(-MS_PER_HOUR)],
     ['the phone is set ahead', ({ phone }) => phone.services.clock.shiftWallClock(MS_PER_HOUR)],
     ['the phone is set back', ({ phone }) => phone.services.clock.shiftWallClock(-MS_PER_HOUR)],
-  ])('leaves exactly the later readings after %s', (_name, disturb) => {
-    const pair = deleteOffline();
-    disturb(pair);
+  ])('leaves exactly the later readings after %s', (_name, applyFault) => {
+    const pair = deleteLogOffline();
+    applyFault(pair);
 
-    reconnect(pair);
+    reconnectLink(pair);
 
     expect(listBpms(pair.phone.runtime.log)).toEqual(LATER_BPMS);
   });
 
   it('leaves the later readings when the phone is set back after a restart', () => {
-    const pair = deleteOffline();
+    const pair = deleteLogOffline();
     pair.phone.restartApp();
     pair.phone.services.clock.shiftWallClock(-MS_PER_HOUR);
 
-    reconnect(pair);
+    reconnectLink(pair);
 
     expect(listBpms(pair.phone.runtime.log)).toEqual(LATER_BPMS);
   });
 
   it('leaves the later readings after a reboot of the phone', () => {
-    const pair = deleteOffline();
+    const pair = deleteLogOffline();
     pair.phone.services.clock.resetMonotonicClock();
     pair.phone.restartApp();
 
-    reconnect(pair);
+    reconnectLink(pair);
 
     expect(listBpms(pair.phone.runtime.log)).toEqual(LATER_BPMS);
   });
@@ -79,7 +79,7 @@ describe('a deletion requested offline', () => {
     pair.watch.simulateHeartRate({ bpm: LATER_BPM, durationSec: 60 });
     pair.phone.restartApp();
 
-    reconnect(pair);
+    reconnectLink(pair);
 
     expect(listBpms(pair.phone.runtime.log)).toEqual(LATER_BPMS);
   });
@@ -90,15 +90,15 @@ describe('a deletion requested offline', () => {
     pair.watch.services.clock.shiftWallClock(-MS_PER_HOUR);
     deleteBetweenReadings(pair);
 
-    reconnect(pair);
+    reconnectLink(pair);
 
     expect(listBpms(pair.phone.runtime.log)).toEqual(LATER_BPMS);
   });
 
   it('rebuilds the summary from the later readings on both devices', () => {
-    const pair = deleteOffline();
+    const pair = deleteLogOffline();
 
-    reconnect(pair);
+    reconnectLink(pair);
 
     expect(pair.watch.getState().summary.minutesAbove).toBe(1);
     expect(pair.phone.runtime.store.getState().today.summary?.minutesAbove).toBe(1);
@@ -110,7 +110,7 @@ describe('a deletion requested offline', () => {
     pair.phone.runtime.deleteLog({ type: 'all' });
     pair.watch.services.sensors.setWrist({ bpm: 80 });
     pair.timeline.advanceBy(1000);
-    reconnect(pair);
+    reconnectLink(pair);
 
     pair.timeline.advanceBy(1000);
 
@@ -118,8 +118,8 @@ describe('a deletion requested offline', () => {
   });
 
   it('is not repeated at the phone’s next launch', () => {
-    const pair = deleteOffline();
-    reconnect(pair);
+    const pair = deleteLogOffline();
+    reconnectLink(pair);
 
     pair.phone.restartApp();
 
@@ -127,10 +127,10 @@ describe('a deletion requested offline', () => {
   });
 
   it('stays pending while the watch cannot write', () => {
-    const pair = deleteOffline();
+    const pair = deleteLogOffline();
     pair.watch.services.storage.setWritesFailing(true);
 
-    reconnect(pair);
+    reconnectLink(pair);
 
     expect(pair.phone.runtime.store.getState().hasPendingDelete).toBe(true);
   });
@@ -166,7 +166,7 @@ describe('a deletion over a faulty link', () => {
     pair.phone.services.clock.shiftWallClock(MS_PER_HOUR);
     pair.phone.restartApp();
 
-    reconnect(pair);
+    reconnectLink(pair);
 
     expect(pair.watch.getState().events).toEqual([]);
   });

@@ -37,6 +37,18 @@ describe('an incoming message', () => {
     );
   });
 
+  it('is repaired by the retry after it arrives malformed', () => {
+    const { timeline, link, watch, phone } = createTestPair({}, { isRunning: false });
+    link.setFaults({ dropRate: 1 });
+    phone.runtime.updateSettings({ limitBpm: 85 });
+    link.setFaults({});
+
+    link.deliverMessage({ sender: 'phone', topic: 'settings:update', payload: '{"version":1,' });
+    timeline.advanceBy(3000);
+
+    expect(watch.getState().settings.limitBpm).toBe(85);
+  });
+
   it('is logged again when it is malformed after a valid one', () => {
     const { link, watch } = createTestPair({}, { isRunning: false });
 

@@ -42,7 +42,7 @@ describe('retries', () => {
     expect(watch.getState().settings.limitBpm).toBe(85);
   });
 
-  it('do not run early while a reply may be on its way', () => {
+  it('do not run early while a reply may be in flight', () => {
     const { timeline, link, phone } = createIdlePair();
     link.setFaults({ delayMs: 2000 });
     phone.runtime.updateSettings({ limitBpm: 85 });

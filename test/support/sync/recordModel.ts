@@ -10,7 +10,7 @@ import { MAX_LATENCY_MS } from './syncActions';
 interface ModelRecord {
   date: LocalDate;
   /** On the timeline, which no device's clock affects. */
-  madeTs: number;
+  createdTs: number;
   isStored: boolean;
 }
 
@@ -20,7 +20,7 @@ interface ModelDeletion {
   phoneIds: ReadonlySet<string>;
 }
 
-/** Works out, from the watch's writes and the deletions, which records the phone must hold. */
+/** Derives, from the watch's writes and the deletions, which records the phone must hold. */
 export function createRecordModel({ timeline, watch }: Simulation) {
   const records = new Map<string, ModelRecord>();
   const deletions: ModelDeletion[] = [];
@@ -32,7 +32,7 @@ export function createRecordModel({ timeline, watch }: Simulation) {
     const skewMs = watch.services.clock.getNow().ts - timeline.getTs();
     listRecordTimes(chunk).forEach((ts, index) => {
       const id = createRecordId(key.slice(0, key.indexOf('/')), chunk.firstSeq + index);
-      const record = records.get(id) ?? { date, madeTs: ts - skewMs, isStored };
+      const record = records.get(id) ?? { date, createdTs: ts - skewMs, isStored };
       record.isStored ||= isStored;
       records.set(id, record);
     });
@@ -45,9 +45,9 @@ export function createRecordModel({ timeline, watch }: Simulation) {
   function getExpectedIds(clockErrorMs: number) {
     const keptIds: string[] = [];
     const deletedIds: string[] = [];
-    records.forEach(({ date, madeTs, isStored }, id) => {
+    records.forEach(({ date, createdTs, isStored }, id) => {
       const inScope = deletions.filter(({ scope }) => isDateInScope(date, scope));
-      const ageMs = Math.max(...inScope.map(({ requestedTs }) => requestedTs)) - madeTs;
+      const ageMs = Math.max(...inScope.map(({ requestedTs }) => requestedTs)) - createdTs;
       const wasOnPhone = inScope.some(({ phoneIds }) => phoneIds.has(id));
       if (wasOnPhone || ageMs > MAX_LATENCY_MS + clockErrorMs) deletedIds.push(id);
       else if (isStored && ageMs < -clockErrorMs) keptIds.push(id);

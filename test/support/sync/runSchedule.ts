@@ -10,7 +10,7 @@ import type { Schedule, SyncAction } from './syncActions';
 
 /** Most schedules cross midnight. */
 const START_TIME = '2027-01-09T23:57:00Z';
-/** Longer than the longest retry delay and the messages that are still on their way. */
+/** Longer than the longest retry delay and the messages that are still in flight. */
 const SETTLE_DURATION_MS = 8 * MS_PER_MIN;
 /** No setting has this value or a higher one by default, so each edit is recognisable. */
 const FIRST_EDIT_VALUE = 100;
