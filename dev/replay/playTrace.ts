@@ -8,20 +8,23 @@ export function playTrace(
   sensors: FakeSensors,
   rows: readonly TraceRow[],
 ): void {
-  function runAt(ts: number, priority: number, callback: () => void): void {
+  function setTimerAt(ts: number, priority: number, callback: () => void): void {
     timeline.setTimer(ts - timeline.getTs(), priority, callback);
   }
 
   rows.forEach((row, index) => {
-    runAt(row.ts, TIMER_PRIORITIES.wrist, () => sensors.setWrist({ bpm: row.bpm, isWorn: true }));
-    if (row.stepCount > 0)
-      runAt(row.ts, TIMER_PRIORITIES.steps, () => sensors.reportSteps(row.stepCount));
+    setTimerAt(row.ts, TIMER_PRIORITIES.wrist, () =>
+      sensors.setWrist({ bpm: row.bpm, isWorn: true }),
+    );
+    if (row.stepCount > 0) {
+      setTimerAt(row.ts, TIMER_PRIORITIES.steps, () => sensors.reportSteps(row.stepCount));
+    }
     timeline.advanceTo(row.ts);
 
     const nextRow = rows[index + 1];
     const endTs = getRowEndTs(row, nextRow);
     if (nextRow && endTs < nextRow.ts) {
-      runAt(endTs, TIMER_PRIORITIES.wrist, () => sensors.setWrist({ isWorn: false }));
+      setTimerAt(endTs, TIMER_PRIORITIES.wrist, () => sensors.setWrist({ isWorn: false }));
     }
   });
 }

@@ -15,8 +15,9 @@ export function readTraceFile(filePath: string): Trace {
   const absolutePath = resolveFromCaller(filePath);
   try {
     const { size } = statSync(absolutePath);
-    if (size > MAX_FILE_BYTES)
+    if (size > MAX_FILE_BYTES) {
       throw new Error(`its size (${size} bytes) exceeds ${MAX_FILE_BYTES} bytes`);
+    }
     return parseTrace(readFileSync(absolutePath, 'utf8'));
   } catch (cause) {
     throw new Error(`${filePath}: ${getErrorMessage(cause)}`, { cause });

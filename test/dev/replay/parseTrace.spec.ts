@@ -6,6 +6,8 @@ describe('parseTrace', () => {
   it.each([
     ['a clean file', `ts,bpm,steps\n${TIME},72,3\n`],
     ['a byte order mark and CRLF', `\uFEFFts,bpm,steps\r\n${TIME},72,3\r\n`],
+    ['mixed line endings', `ts,bpm,steps\r\n\r\n${TIME},72,3\n,,\n`],
+    ['exponents', `ts,bpm,steps\n${TIME},7.2E+01,3e0\n`],
     ['semicolons', `ts;bpm;steps\n${TIME};72;3\n`],
     ['tabs', `ts\tbpm\tsteps\n${TIME}\t72\t3\n`],
     ['quotes, spaces and capitals', `"TS", BPM ,Steps\n"${TIME}", 72 ,3\n`],
@@ -30,6 +32,7 @@ describe('parseTrace', () => {
       `time,bpm\n${TIME},72`,
       'row 1: the header ("time,bpm") must be UTF-8 text with one ts column',
     ],
+    [`ts,bpm,steps,steps\n${TIME},72,3,4`, 'must be limited to one steps column'],
     ['ts,bpm\n01/02/2027 10:00,72', 'row 2: ts ("01/02/2027 10:00") must be an ISO 8601 time'],
     ['ts,bpm\n2027-02-30T10:00:00Z,72', 'row 2: ts ("2027-02-30T10:00:00Z")'],
     [`ts,bpm\n\n${TIME},high`, 'row 3: bpm ("high")'],

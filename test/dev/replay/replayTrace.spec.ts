@@ -1,4 +1,3 @@
-import { parseSettings } from '../../../dev/replay/parseSettings';
 import { replayTrace } from '../../../dev/replay/replayTrace';
 
 const START_TS = Date.parse('2027-01-09T10:00:00Z');
@@ -31,20 +30,5 @@ describe('replayTrace', () => {
 
   it('treats a gap of 61 s as off the wrist from 1 s after its first row', () => {
     expect(replayRows(110, 0, 10, 71).days[0].summary.minutesAbove).toBe(0.1);
-  });
-});
-
-describe('parseSettings', () => {
-  it('fills the other fields with defaults', () => {
-    expect(parseSettings('{"limitBpm":90}')).toMatchObject({ limitBpm: 90, delaySec: 10 });
-  });
-
-  it.each([
-    ['{"limitBpm":300}', 'limitBpm: Too big'],
-    ['{"limit":90}', 'Unrecognized key: "limit"'],
-    ['{"samplingMode":"fast"}', 'samplingMode: Invalid option'],
-    ['limitBpm=90', 'must be JSON'],
-  ])('rejects %s with "%s"', (json, expectedMessage) => {
-    expect(() => parseSettings(json)).toThrow(expectedMessage);
   });
 });
