@@ -25,17 +25,6 @@ function createFakeAlertPreview() {
   };
 }
 
-function createFakeStoreBrowser() {
-  const openings = createEmitter();
-  return {
-    openStoreListing: () => {
-      openings.emit();
-      return Promise.resolve(true);
-    },
-    onOpen: openings.subscribe,
-  };
-}
-
 /** Runs the real phone runtime on fake services. */
 export function createSimulatedPhone(timeline: Timeline, link: DeviceLink, timeZone?: TimeZone) {
   const services = {
@@ -43,7 +32,7 @@ export function createSimulatedPhone(timeline: Timeline, link: DeviceLink, timeZ
     link,
     appVersion: packageJson.version,
     remoteLauncher: createFakeRemoteLauncher(link),
-    storeBrowser: createFakeStoreBrowser(),
+    storeBrowser: { openStoreListing: () => Promise.resolve(true) },
     alertPreview: createFakeAlertPreview(),
     exportFiles: createFakeExportFiles(),
     pdfPrinter: createFakePdfPrinter(),

@@ -7,6 +7,10 @@ interface Timer {
 /** The order of timers that are due at the same time. A reading precedes a deadline. */
 export const TIMER_PRIORITIES = { wrist: 0, sensor: 1, steps: 2, link: 3, deadline: 4 };
 
+function isDueBefore(timer: Timer, other: Timer): boolean {
+  return timer.dueTs === other.dueTs ? timer.priority < other.priority : timer.dueTs < other.dueTs;
+}
+
 /** Simulated time, shared by both devices. It moves only when it is advanced. */
 export function createTimeline(startTs: number) {
   let nowTs = startTs;
@@ -15,18 +19,19 @@ export function createTimeline(startTs: number) {
   function findNextTimer(): Timer | undefined {
     let next: Timer | undefined;
     for (const timer of timers) {
-      const order = next ? timer.dueTs - next.dueTs || timer.priority - next.priority : -1;
-      if (order < 0) next = timer;
+      if (next === undefined || isDueBefore(timer, next)) next = timer;
     }
     return next;
   }
 
   /** Runs every timer that is due up to and including `endTs`, in order. */
   function advanceTo(endTs: number): void {
-    for (let timer = findNextTimer(); timer && timer.dueTs <= endTs; timer = findNextTimer()) {
+    let timer = findNextTimer();
+    while (timer && timer.dueTs <= endTs) {
       timers.delete(timer);
       nowTs = timer.dueTs;
       timer.callback();
+      timer = findNextTimer();
     }
     nowTs = Math.max(nowTs, endTs);
   }
