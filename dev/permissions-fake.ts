@@ -1,6 +1,6 @@
 import type { PermissionName, PermissionStatus, WatchPermissions } from '~/domain/status';
 
-/** `Permissions` that start as granted. A request grants, unless `setRequestOutcome` says otherwise. */
+/** `Permissions` that start as granted. `setRequestOutcome` decides the result of a request. */
 export function createFakePermissions() {
   let statuses: WatchPermissions = {
     heartRate: 'granted',
@@ -21,7 +21,7 @@ export function createFakePermissions() {
       setStatuses({ [name]: requestOutcome });
       return Promise.resolve();
     },
-    /** Android sends no event for a change. The runtime sees it at its next deadline or screen change. */
+    /** Android sends no event for a change, so the runtime detects it at its next refresh. */
     setStatuses,
     setRequestOutcome: (outcome: PermissionStatus) => {
       requestOutcome = outcome;

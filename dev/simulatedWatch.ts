@@ -14,7 +14,7 @@ import { createFakeSensors } from './sensors-fake';
 import { createFakeSurfaces } from './surfaces-fake';
 import type { Timeline } from './timeline';
 
-/** Runs the real watch runtime on fake services. It starts as a fresh install with the screen off. */
+/** Runs the real watch runtime on fake services, as a fresh install with the screen off. */
 export function createSimulatedWatch(timeline: Timeline, link: DeviceLink, timeZone?: TimeZone) {
   const display = createFakeDisplay();
   const services = {

@@ -61,7 +61,7 @@ function getWornSec(trace: Trace): number {
   return sum(listPeriodsAbove(trace, -Infinity), getDurationSec);
 }
 
-/** Replays `trace` through both runtimes at a fixed limit, and compares the result with the trace. */
+/** Replays `trace` through both runtimes at a fixed limit, and scores the result. */
 export function scoreReplay(trace: Trace, options: ReplayOptions): ReplayScore {
   const { days, sensorOnSec, sensorStartCount } = replayTrace(trace, options);
   const events = days.flatMap((day) => day.events);

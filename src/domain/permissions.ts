@@ -1,7 +1,7 @@
 import type { Settings } from './settings';
 import { PERMISSION_NAMES, type PermissionName, type WatchPermissions } from './status';
 
-/** Returns the permissions to ask for, most important first. Steps count only when a setting needs them. */
+/** Returns what to request, most important first. Steps count only if a setting needs them. */
 export function listMissingPermissions(
   permissions: WatchPermissions,
   settings: Settings,

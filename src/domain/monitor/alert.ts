@@ -13,7 +13,7 @@ interface Escalation {
   nudgeCount: number;
   /** The time above the limit since the crossing or the last nudge. */
   elapsedMs: number;
-  /** The length so far of a stay under the limit that hysteresis ignores; null while above. */
+  /** The time under the limit that hysteresis has ignored so far; null while above. */
   underMs: number | null;
 }
 

@@ -30,7 +30,7 @@ export function createSummary(
   };
 }
 
-/** Returns `summary` with the budget and limit of `settings`, or itself when it has them already. */
+/** Returns `summary` with the budget and limit of `settings`, or itself if they are equal. */
 export function applySettingsToSummary(summary: DailySummary, settings: Settings): DailySummary {
   const { budgetMin, limitBpm } = createSummary(summary.date, settings, summary.restingBpm);
   if (budgetMin === summary.budgetMin && limitBpm === summary.limitBpm) return summary;

@@ -49,7 +49,7 @@ export function createEngineState(now: Instant, summary: DailySummary): EngineSt
   };
 }
 
-/** Returns whether nudging or the alarm has output. Both pause without a reading above the limit. */
+/** Returns whether nudging or the alarm has output. Both need a reading above the limit. */
 export function isAlertActive({ alert, isAbove }: EngineState): boolean {
   return isAlerting(alert.phase) && isAbove;
 }

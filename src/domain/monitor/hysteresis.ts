@@ -4,7 +4,7 @@ import { MS_PER_SEC } from '../time';
 export const HYSTERESIS_TIMEOUT_MS = 30 * MS_PER_SEC;
 const HYSTERESIS_BAND_BPM = 5;
 
-/** Returns whether a stay `distanceBpm` under the limit, for `underMs` so far, keeps the nudge count. */
+/** Returns whether a rate `distanceBpm` under the limit for `underMs` keeps the nudge count. */
 export function isWithinHysteresis(
   settings: Settings,
   distanceBpm: number,

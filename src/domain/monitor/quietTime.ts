@@ -43,7 +43,7 @@ function getMuteEndTs(endTs: number | null, now: ZonedTime): number | null {
   return endTs !== null && endTs > now.ts && endTs - now.ts <= MAX_MUTE_MS ? endTs : null;
 }
 
-/** The end moves with the wall clock, so that setting the clock neither extends nor revives a mute. */
+/** The end moves with the wall clock, so a clock change neither extends nor restarts a mute. */
 export function advanceMute(
   mute: MuteState,
   { alertsMutedUntil }: Settings,

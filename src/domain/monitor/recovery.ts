@@ -13,7 +13,7 @@ export interface OpenEpisode {
   lastAboveMs: number;
   aboveDurationMs: number;
   hasNudge: boolean;
-  /** The current stay at or under the limit; null while the rate is above it. */
+  /** The current period at or under the limit; null while the rate is above it. */
   under: { startMs: number; durationMs: number } | null;
 }
 

@@ -11,7 +11,7 @@ export interface SamplingWindow {
   readingCount: number;
 }
 
-/** Returns when `window` closes. Without a valid reading it extends, and during activity it has no end. */
+/** Returns when `window` closes. Without a valid reading it extends, indefinitely in activity. */
 export function getWindowEndMs(window: SamplingWindow, isActive: boolean): number | null {
   if (window.readingCount > 0) return window.startMs + WINDOW_DURATION_MS;
   return isActive ? null : window.startMs + ACQUISITION_TIMEOUT_MS;

@@ -2,7 +2,7 @@ import type { SamplingMode } from '../settings';
 import { MS_PER_MIN } from '../time';
 import { WINDOW_PERIOD_MS } from './samplingPeriod';
 
-/** The tile, complication and widget draw snapshots, which Android updates only every few minutes. */
+/** The tile, complication and widget draw snapshots, which Android updates every few minutes. */
 export type SurfaceKind = 'screen' | 'snapshot';
 
 const MIN_SNAPSHOT_LIFETIME_MS = 10 * MS_PER_MIN;

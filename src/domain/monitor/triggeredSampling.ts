@@ -20,7 +20,7 @@ export interface SamplingPause {
   extraWindowMs: number | null;
 }
 
-/** A pause lasts at most 15 s within 16 bpm of the limit, and 30 s within 24 bpm or after a step. */
+/** A pause lasts at most 15 s within 16 bpm of the limit; 30 s within 24 bpm or after a step. */
 function getMaxPauseMs(hasSteps: boolean, { signal, effectiveLimit }: Observation): number | null {
   const distanceBpm = signal.status === 'valid' ? effectiveLimit - signal.bpm : Infinity;
   if (distanceBpm <= INNER_BAND_BPM) return SHORT_PAUSE_MS;

@@ -29,7 +29,7 @@ export interface AnnotationReader {
   isEmpty: () => boolean;
 }
 
-/** Keeps annotations in one store per month. Each method that writes returns whether it succeeded. */
+/** Keeps annotations in one store per month. Each write returns whether it succeeded. */
 export function createAnnotationStore(valueStore: ValueStore) {
   let unerasedScopes =
     valueStore.readValue(APP_STORE_ID, DELETIONS_KEY, z.array(scopeSchema)) ?? [];

@@ -66,7 +66,7 @@ export function listStoredReadings(chunk: Chunk, installId: string): Stored<Read
   return assignIds(listReadings(chunk), installId, chunk.firstSeq);
 }
 
-export function listStoredEvents(chunk: Chunk, installId: string): Stored<MonitorEvent>[] {
+function listStoredEvents(chunk: Chunk, installId: string): Stored<MonitorEvent>[] {
   return assignIds(chunk.events, installId, chunk.firstSeq + countReadings(chunk));
 }
 

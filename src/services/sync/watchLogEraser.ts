@@ -1,5 +1,5 @@
 import { isDateInScope } from '~/domain/logScope';
-import { getDayDifference, getLocalDate, type LocalDate } from '~/domain/time';
+import { getDayDifference, getLocalDate, type LocalDate, type ZonedTime } from '~/domain/time';
 import type { Clock } from '../platform/clock';
 import { listRecordTimes } from '../storage/chunk';
 import type { LogWriter } from '../storage/logWriter';
@@ -9,6 +9,13 @@ import type { DeleteRequest } from './messages';
 
 const RETENTION_DAY_COUNT = 7;
 const UNACKNOWLEDGED_RETENTION_DAY_COUNT = 90;
+
+/** A date with the sequence numbers that its segments span. */
+interface RecordedDay {
+  date: LocalDate;
+  firstSeq: number;
+  endSeq: number;
+}
 
 /** Decides which of the watch's records a deletion or the retention period covers. */
 export function createWatchLogEraser(
@@ -48,9 +55,9 @@ export function createWatchLogEraser(
     return log.eraseThrough(installId, [...new Set(dates)], throughSeq);
   }
 
-  /** Returns each date with the sequence numbers that its segments span, most recently written first. */
-  function listRecordedDays() {
-    const days = new Map<LocalDate, { date: LocalDate; firstSeq: number; endSeq: number }>();
+  /** Returns the most recently written day first. */
+  function listRecordedDays(): RecordedDay[] {
+    const days = new Map<LocalDate, RecordedDay>();
     let endSeq = log.getEndSeq(installId);
     for (const { date, firstSeq } of log.listSegments().reverse()) {
       days.set(date, { date, firstSeq, endSeq: days.get(date)?.endSeq ?? endSeq });
@@ -59,15 +66,20 @@ export function createWatchLogEraser(
     return [...days.values()];
   }
 
+  /** Returns the age of `day` without the clock changes made since it was recorded. */
+  function getAgeInDays(day: RecordedDay, now: ZonedTime): number {
+    const unshiftedNow = { ...now, ts: now.ts - clockShifts.getShiftSince(day.firstSeq) };
+    return getDayDifference(day.date, getLocalDate(unshiftedNow));
+  }
+
   /** Unacknowledged days expire by their count, which no change of the clock can affect. */
   function applyRetention(acknowledgedSeq: number): void {
     clockShifts.detectShift();
     const now = clock.getNow();
-    const expiredDays = listRecordedDays().filter(({ date, firstSeq, endSeq }, laterDayCount) => {
-      if (date === getLocalDate(now)) return false;
-      if (endSeq > acknowledgedSeq) return laterDayCount >= UNACKNOWLEDGED_RETENTION_DAY_COUNT;
-      const unshiftedNow = { ...now, ts: now.ts - clockShifts.getShiftSince(firstSeq) };
-      return getDayDifference(date, getLocalDate(unshiftedNow)) > RETENTION_DAY_COUNT;
+    const expiredDays = listRecordedDays().filter((day, laterDayCount) => {
+      if (day.date === getLocalDate(now)) return false;
+      if (day.endSeq > acknowledgedSeq) return laterDayCount >= UNACKNOWLEDGED_RETENTION_DAY_COUNT;
+      return getAgeInDays(day, now) > RETENTION_DAY_COUNT;
     });
     if (expiredDays.length > 0) log.eraseDates(expiredDays.map(({ date }) => date));
   }

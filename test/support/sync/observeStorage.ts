@@ -27,7 +27,7 @@ export function observeWrites(storage: FakeStorage, onWrite: (write: WriteAttemp
   };
 }
 
-/** Returns a function that reads every file. As in MMKV, a value stays until its store is erased. */
+/** Returns a reader of every file. As in MMKV, a value stays until its store is erased. */
 export function observeFiles(storage: FakeStorage): () => string {
   const files = new Map<string, string>();
   observeWrites(storage, ({ storeId, value, isStored }) => {

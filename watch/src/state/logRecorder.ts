@@ -26,7 +26,7 @@ function hasVisibleChange(
   );
 }
 
-/** Stores what the monitor records, adds it to today's graph and list, and decides when to send it. */
+/** Stores new records, adds them to today's graph and list, and decides when to send them. */
 export function createLogRecorder(endpoint: WatchEndpoint, store: StoreApi<WatchState>) {
   let lastSendMs = 0;
 

@@ -13,7 +13,7 @@ import { createNotifier } from './notifier';
 import { openDay } from './openDay';
 import type { WatchDependencies } from './watchRuntime';
 
-/** Passes each input through `advanceMonitor` and applies the result to the services and the store. */
+/** Passes each input through `advanceMonitor` and applies the result to the services and store. */
 export function createMonitorLoop({
   services,
   localizer,

@@ -10,7 +10,7 @@ function* iterateRestingRateReadings(log: LogReader, date: LocalDate): Iterable<
   for (const sourceDate of listRestingRateDates(date)) yield* log.iterateReadings(sourceDate);
 }
 
-/** Returns what the log holds of `date`. A date that is new gets its resting rate and empty totals. */
+/** Returns what the log holds of `date`. A new date gets its resting rate and empty totals. */
 export function openDay(
   log: LogReader,
   date: LocalDate,

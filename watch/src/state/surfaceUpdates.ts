@@ -13,7 +13,7 @@ const COMPLICATION_INTERVAL_MS = 5 * MS_PER_MIN;
 interface UpdaterOptions<Content> {
   /** The shortest time between updates that only bring a newer reading. */
   intervalMs: number;
-  /** Returns a value that changes when the published snapshot becomes false. */
+  /** Returns a value that changes when the published snapshot becomes outdated. */
   getKey: (state: WatchState, now: Instant) => string;
   createSnapshot: (state: WatchState, now: Instant) => Snapshot<Content>;
   publishSnapshot: (snapshot: Snapshot<Content>) => void;
@@ -45,7 +45,12 @@ function createUpdater<Content>(options: UpdaterOptions<Content>) {
   let published: { key: string; monotonicMs: number; snapshot: Snapshot<Content> } | null = null;
   let lastDropoutMs = -Infinity;
 
-  function isDue(key: string, now: Instant, isDropout: boolean, hasNewReading: boolean): boolean {
+  function isUpdateDue(
+    key: string,
+    now: Instant,
+    isDropout: boolean,
+    hasNewReading: boolean,
+  ): boolean {
     if (published === null) return true;
     // A loose strap loses the signal every few seconds, which would exhaust Android's quota.
     if (key !== published.key) return !isDropout || now.monotonicMs - lastDropoutMs >= intervalMs;
@@ -58,7 +63,7 @@ function createUpdater<Content>(options: UpdaterOptions<Content>) {
   return (state: WatchState, now: Instant, hasNewReading: boolean): void => {
     const key = getKey(state, now);
     const isDropout = state.monitor.sensorStatus === 'noReading' && state.monitor.phase !== 'off';
-    if (!isDue(key, now, isDropout, hasNewReading)) return;
+    if (!isUpdateDue(key, now, isDropout, hasNewReading)) return;
     const snapshot = createSnapshot(state, now);
     publishSnapshot(snapshot);
     published = { key, monotonicMs: now.monotonicMs, snapshot };
@@ -66,7 +71,7 @@ function createUpdater<Content>(options: UpdaterOptions<Content>) {
   };
 }
 
-/** Keeps the tile and the complication in step with `store`, within Android's update limits. */
+/** Updates the tile and the complication from `store`, within Android's update limits. */
 export function startSurfaceUpdates(
   store: StoreApi<WatchState>,
   { clock, surfaces }: Pick<WatchServices, 'clock' | 'surfaces'>,
