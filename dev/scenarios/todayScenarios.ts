@@ -1,4 +1,4 @@
-import { MS_PER_MIN, MS_PER_SEC } from '~/domain/time';
+import { MS_PER_HOUR, MS_PER_MIN, MS_PER_SEC } from '~/domain/time';
 import type { Simulation } from '../simulation';
 import { PACING_SETTINGS } from './pacingSettings';
 import type { Scenario } from './scenario';
@@ -179,6 +179,15 @@ export const todayScenarios: Scenario[] = [
     setUp: ({ link, timeline }) => {
       link.setStatus('outOfRange');
       timeline.advanceBy(25 * MS_PER_MIN);
+    },
+  },
+  {
+    name: 'today-not-synced',
+    surface: 'phone',
+    sampleDayCount: 1,
+    setUp: ({ link, timeline }) => {
+      link.setStatus('outOfRange');
+      timeline.advanceBy(12 * MS_PER_HOUR);
     },
   },
   {

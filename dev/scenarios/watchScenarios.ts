@@ -171,7 +171,7 @@ const quickSettingsScenarios: WatchScenario[] = [
   { name: 'watch-settings-maximum', settings: { limitBpm: 200, snoozeMin: 60 } },
   { name: 'watch-settings-adaptive', settings: { adaptiveLimit: true }, sampleDayCount: 2 },
   { name: 'watch-settings-reduced-limit', settings: PACING_SETTINGS.reducedLimit },
-  { name: 'watch-settings-reduced-limit-switch', presses: ['Low day'], scrollToText: 'midnight' },
+  { name: 'watch-settings-reduced-limit-switch', presses: ['Low day'], scrollToText: 'Budget' },
   { name: 'watch-settings-quiet-off', scrollToText: 'More on phone' },
   { name: 'watch-settings-quiet-on', presses: ['Quiet for 2 hours'], scrollToText: '2 h' },
   {

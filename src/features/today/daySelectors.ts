@@ -24,7 +24,11 @@ export function selectConfirmedDayValues(state: PhoneState): {
   limitBpm: number;
   budgetMin: number;
 } {
-  const { hasPendingSettings, today } = state;
+  const { hasPendingSettings, today, watchStatus } = state;
   if (hasPendingSettings && today.summary) return today.summary;
-  return { limitBpm: selectDayLimit(state), budgetMin: selectDayBudgetMin(state) };
+  const reportedLimit =
+    hasPendingSettings && watchStatus?.monitor.phase !== 'off'
+      ? watchStatus?.monitor.effectiveLimit
+      : undefined;
+  return { limitBpm: reportedLimit ?? selectDayLimit(state), budgetMin: selectDayBudgetMin(state) };
 }

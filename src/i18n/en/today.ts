@@ -54,6 +54,9 @@ export const today = {
     title: 'Daily budget',
     used: '{{usedMin}} of {{budgetMin}} used',
     over: '{{duration}} over',
+    asOf: 'As of {{time}}',
+    unknown: 'Not known yet',
+    notSynced: 'Waiting to sync',
     spokenValue: '{{remaining}}, {{usage}}',
   },
   graph: {

@@ -4,9 +4,9 @@ import { Card } from '~/components/cards/Card';
 import { CardTitle } from '~/components/cards/CardTitle';
 import { KeyFigure } from '~/components/charts/KeyFigure';
 import { AppText } from '~/components/primitives/AppText';
-import { presentBudget } from '~/features/today/budget';
-import { selectConfirmedDayValues } from '~/features/today/daySelectors';
+import { presentTodayBudget } from '~/features/today/budget';
 import { useLocalizer } from '~/hooks/useLocalizer';
+import { usePhoneRuntime } from '~/state/phoneContext';
 import { useFocusedState } from '~/state/useFocusedState';
 import { spacing } from '~/theme/tokens';
 import { BudgetGauge } from './BudgetGauge';
@@ -14,14 +14,9 @@ import { BudgetGauge } from './BudgetGauge';
 export function BudgetCard() {
   const localizer = useLocalizer();
   const { t } = localizer;
+  const { utcOffsetMin } = usePhoneRuntime().services.clock.getNow();
   const { remaining, usage, fraction, tone } = useFocusedState(
-    useShallow((state) =>
-      presentBudget(
-        selectConfirmedDayValues(state).budgetMin,
-        state.today.summary?.minutesAbove ?? 0,
-        localizer,
-      ),
-    ),
+    useShallow((state) => presentTodayBudget(state, utcOffsetMin, localizer)),
   );
   const isOverBudget = tone === 'alert';
 

@@ -1,5 +1,6 @@
-import { presentBudget } from '~/features/today/budget';
+import { presentBudget, presentTodayBudget } from '~/features/today/budget';
 import { createTestLocalizer } from '../../support/createTestLocalizer';
+import { createTestPair } from '../../support/createTestPair';
 
 const localizer = createTestLocalizer();
 
@@ -30,5 +31,26 @@ describe('presentBudget', () => {
 
   it('shows an empty gauge for a budget of 0', () => {
     expect(presentBudget(0, 0, localizer)).toMatchObject({ remaining: '0 min left', fraction: 0 });
+  });
+});
+
+describe('presentTodayBudget', () => {
+  it.each([
+    { status: 'connected', hourCount: 1, remaining: '30 min left', usage: '0 of 30 used' },
+    { status: 'outOfRange', hourCount: 1, remaining: '30 min left', usage: 'As of 22:00' },
+    { status: 'outOfRange', hourCount: 3, remaining: 'Not known yet', usage: 'Waiting to sync' },
+  ])('says "$usage" after $hourCount h $status', ({ status, hourCount, ...expected }) => {
+    const { timeline, link, phone } = createTestPair(
+      {},
+      { startTime: '2027-01-09T22:00:00Z', isScreenOn: false },
+    );
+    timeline.advanceBy(30_000);
+    link.setStatus(status);
+
+    timeline.advanceBy(hourCount * 3_600_000);
+
+    expect(presentTodayBudget(phone.runtime.store.getState(), 0, localizer)).toMatchObject(
+      expected,
+    );
   });
 });

@@ -95,7 +95,7 @@ describe('a low day', () => {
 
     await pressControl('switch', 'Low day');
 
-    expect(screen.getByText('0 of 30 used')).toBeOnTheScreen();
+    expect(screen.getByText('30 min left')).toBeOnTheScreen();
   });
 
   it('halves the budget', async () => {
