@@ -107,6 +107,17 @@ describe('More on phone', () => {
     expect(screen.getByText(/Can’t reach your phone/)).toBeOnTheScreen();
   });
 
+  it('discards its result when the screen turns off', async () => {
+    const { watch } = createTestPair();
+    await renderWatch(watch, { page: 'quickSettings' });
+    await fireEventAsync.press(screen.getByRole('button', { name: 'More on phone' }));
+
+    act(() => watch.services.display.setScreenState('off'));
+    act(() => watch.services.display.setScreenState('on'));
+
+    expect(screen.getByRole('button', { name: 'More on phone' })).toBeOnTheScreen();
+  });
+
   it('returns to the steppers when its result is closed', async () => {
     await renderQuickSettings();
     await fireEventAsync.press(screen.getByRole('button', { name: 'More on phone' }));

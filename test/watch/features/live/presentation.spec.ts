@@ -33,6 +33,19 @@ describe('presentReadout', () => {
     });
   });
 
+  it('says "No reading" under the countdown of a snooze', () => {
+    const monitor = {
+      ...WATCHING_MONITOR,
+      phase: 'snoozed',
+      snoozeUntil: 60_000,
+      sensorStatus: 'offWrist',
+    };
+
+    const readout = presentReadout({ ...source, monitor }, latestReading, localizer);
+
+    expect(readout).toMatchObject({ label: 'Snoozed 01:00', detail: 'No reading' });
+  });
+
   it('asks for a tap when the system blocked a start from the background', () => {
     const readout = presentReadout({ ...source, isStartBlocked: true }, latestReading, localizer);
 

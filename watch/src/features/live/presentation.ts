@@ -28,6 +28,9 @@ export function presentReadout(
   const liveView = presentLiveView({ ...source, now, surface: 'screen' }, localizer);
   const view = { ...liveView, label: getDialLabel(liveView, localizer) };
   if (source.isStartBlocked) return { ...view, detail: t('watch.live.startBlocked') };
+  if (view.status === 'snoozed' && view.reading === null) {
+    return { ...view, detail: t('monitor.status.noReading') };
+  }
 
   const limit = source.monitor.effectiveLimit;
   const ageMs = view.reading === null ? 0 : now.ts - view.reading.ts;

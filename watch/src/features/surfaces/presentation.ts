@@ -56,8 +56,11 @@ export function presentTile(source: SurfaceSource, localizer: Localizer): Snapsh
       unitText: view.reading === null ? '' : t('common.bpm'),
       statusText: view.label,
       statusColor: watchColors[TONE_ROLES[view.tone].text],
+      // After "Snoozed", a time would read as the end of the snooze.
       statusSuffix:
-        view.reading === null ? '' : t('surfaces.readingTime', { time: formatTime(view.reading) }),
+        view.reading === null || source.monitor.phase === 'snoozed'
+          ? ''
+          : t('surfaces.readingTime', { time: formatTime(view.reading) }),
       ...budget,
       description: t('surfaces.tileDescription', {
         state: describeState(view, localizer),

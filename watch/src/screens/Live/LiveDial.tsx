@@ -15,10 +15,11 @@ export function LiveDial() {
   const { t } = useTranslation();
   const { startMonitoring, snoozeAlert } = useWatchRuntime();
   const phase = useVisibleState((state) => state.monitor.phase);
+  const hasReading = useVisibleState((state) => state.monitor.sensorStatus === 'valid');
 
   return (
     <View style={styles.dial}>
-      {phase === 'alarm' && <AlarmGlow />}
+      {phase === 'alarm' && hasReading && <AlarmGlow />}
       <LiveReadout>
         <BudgetLine />
       </LiveReadout>

@@ -34,7 +34,11 @@ export function LiveReadout({ children }: { children: ReactNode }) {
   const { label, icon, tone, reading, ring, detail, quietEndTime } = readout;
 
   return (
-    <Ring size={RING_SIZE_DP * scale} strokeWidth={RING_STROKE_WIDTH_DP * scale} {...ring}>
+    <Ring
+      size={Math.floor(RING_SIZE_DP * scale)}
+      strokeWidth={RING_STROKE_WIDTH_DP * scale}
+      {...ring}
+    >
       <View style={styles.readout}>
         <StatusLabel label={label} icon={icon} tone={tone} isQuiet={quietEndTime !== null} />
         <WatchText

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PillButton } from '../../components/PillButton';
@@ -16,10 +16,13 @@ type LaunchStatus = 'idle' | 'pending' | 'sent' | 'failed';
 
 export function QuickSettingsScreen({ isSelected }: { isSelected: boolean }) {
   const { t } = useTranslation();
-  const { remoteLauncher } = useWatchRuntime().services;
+  const { display, remoteLauncher } = useWatchRuntime().services;
   const isAdaptive = useVisibleState((state) => state.settings.adaptiveLimit);
   const restingBpm = useVisibleState((state) => state.summary.restingBpm);
   const [launchStatus, setLaunchStatus] = useState<LaunchStatus>('idle');
+
+  // The result is out of date by the next time that the screen is on.
+  useEffect(() => display.onScreenStateChange(() => setLaunchStatus('idle')), [display]);
 
   async function openPhoneSettings(): Promise<void> {
     setLaunchStatus('pending');
