@@ -48,7 +48,14 @@ export function PhoneControls({ simulation: { link, phone } }: { simulation: Sim
         options={HEALTH_OUTCOMES}
         onChange={healthStore.setOutcome}
       />
-      <SelectControl label="Tip purchase" options={TIP_OUTCOMES} onChange={tipBilling.setOutcome} />
+      <SelectControl
+        label="Tip purchase"
+        options={TIP_OUTCOMES}
+        onChange={(outcome) => {
+          tipBilling.setOutcome(outcome);
+          if (outcome === 'success') tipBilling.payPendingPurchases();
+        }}
+      />
     </section>
   );
 }

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { MS_PER_DAY } from '~/domain/time';
 import { getHostUtcOffsetMin } from '../clock-fake';
+import { addSampleAnnotations } from '../sampleAnnotations';
 import { iterateSampleDays } from '../sampleDays';
 import { completeFirstRun, createSimulation } from '../simulation';
 import { connectToBrowser } from './connectToBrowser';
@@ -28,6 +29,7 @@ export function Simulator() {
       setLoadedDayCount(dayCount);
       await new Promise((resolve) => setTimeout(resolve));
     }
+    addSampleAnnotations(sampleInstall.simulation);
     setLoadedDayCount(null);
     setInstall(sampleInstall);
   }

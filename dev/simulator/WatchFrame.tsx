@@ -1,6 +1,7 @@
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import type { AlertEffect } from '~watch/services/alertOutput';
 import type { Simulation } from '../simulation';
+import { NotificationCard } from './NotificationCard';
 import { SurfaceView } from './SurfaceView';
 
 const PAGE_NAMES = ['Live', 'Day log', 'Quick settings'];
@@ -19,7 +20,7 @@ function scrollToPage(pageIndex: number): void {
 }
 
 export function WatchFrame({ simulation }: { simulation: Simulation }) {
-  const { alertOutput } = simulation.watch.services;
+  const { alertOutput, display } = simulation.watch.services;
   const loopingEffect = useSyncExternalStore(
     alertOutput.onLoopChange,
     alertOutput.getLoopingEffect,
@@ -33,9 +34,13 @@ export function WatchFrame({ simulation }: { simulation: Simulation }) {
     return () => clearTimeout(timer);
   }, [singleEffect]);
 
+  function wakeScreen(): void {
+    if (display.getScreenState() !== 'on') display.setScreenState('on');
+  }
+
   return (
     <div className="watch" data-playing={effect !== null}>
-      <div className="watch-frame">
+      <div className="watch-frame" onClick={wakeScreen}>
         <SurfaceView surface="watch" simulation={simulation} />
       </div>
       <output aria-label="Watch output">{describeEffect(effect)}</output>
@@ -46,6 +51,7 @@ export function WatchFrame({ simulation }: { simulation: Simulation }) {
           </button>
         ))}
       </div>
+      <NotificationCard watch={simulation.watch} />
     </div>
   );
 }

@@ -201,3 +201,35 @@
 .scenario-list a {
   color: var(--accent);
 }
+
+.notification {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  padding: 10px 16px;
+  border-radius: 16px;
+  background: var(--card);
+  font-size: 13px;
+}
+.notification strong {
+  font:
+    15px Figtree_700Bold,
+    sans-serif;
+}
+
+/* Keeps the controls and both devices side by side on a small laptop. */
+@media (width < 1210px) {
+  .simulator {
+    padding-inline: 12px;
+  }
+  .simulator > main {
+    column-gap: 8px;
+  }
+  .watch-column {
+    width: 260px;
+  }
+  .notification {
+    flex-direction: column;
+    text-align: center;
+  }
+}

@@ -19,7 +19,8 @@ afterAll(async () => {
 
 beforeEach(async () => {
   page = await browser.newPage({ viewport: { width: 1280, height: 900 } });
-  page.setDefaultTimeout(240_000);
+  page.setDefaultTimeout(120_000);
+  page.setDefaultNavigationTimeout(280_000);
   pageErrors = collectPageErrors(page);
   await page.goto(server.url);
 });
@@ -66,7 +67,7 @@ describe('the simulator', () => {
 
     const [download] = await Promise.all([
       page.waitForEvent('download'),
-      pressButton('phone', 'Export'),
+      pressButton('phone', 'Export this day'),
     ]);
 
     expect(await readFile(await download.path(), 'utf8')).toMatch(
