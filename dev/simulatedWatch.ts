@@ -61,7 +61,7 @@ export function createSimulatedWatch(timeline: Timeline, link: DeviceLink, timeZ
       killProcess();
       watch.runtime = createWatchRuntime(services);
     },
-    reboot: () => {
+    rebootDevice: () => {
       killProcess();
       services.clock.resetMonotonicClock();
       watch.runtime = createWatchRuntime(services);

@@ -8,7 +8,7 @@ export function Workbench({ simulation }: { simulation: Simulation }) {
   const [restartCount, setRestartCount] = useState(0);
 
   function restartWatch(): void {
-    simulation.watch.reboot();
+    simulation.watch.rebootDevice();
     setRestartCount(restartCount + 1);
   }
 

@@ -41,7 +41,7 @@ describe('an interruption', () => {
   }
 
   it.each([
-    ['a reboot', (watch) => watch.reboot()],
+    ['a reboot', (watch) => watch.rebootDevice()],
     ['an update', (watch) => watch.restartApp()],
     ['charging', chargeWatch],
   ])('by %s is followed by alerts without a tap', (_, interruptWatch) => {
@@ -57,7 +57,7 @@ describe('an interruption', () => {
     const { timeline, watch, phone } = createTestPair({}, SCREEN_OFF);
     watch.services.foregroundService.setBackgroundStartAllowed(false);
 
-    watch.reboot();
+    watch.rebootDevice();
     timeline.advanceBy(1000);
 
     expect(phone.runtime.store.getState().watchStatus).toMatchObject({
@@ -88,7 +88,7 @@ describe('a watch that is not worn', () => {
       const expectedBuckets = watch.getState().buckets;
 
       watch.services.sensors.setWrist({ bpm: 130, ...wrist });
-      watch.reboot();
+      watch.rebootDevice();
       timeline.advanceBy(HOUR_MS);
 
       expect(watch.getState().buckets).toEqual(expectedBuckets);

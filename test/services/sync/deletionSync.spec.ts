@@ -34,7 +34,7 @@ describe('a deletion requested offline', () => {
   it.each<[string, (pair: Simulation) => void]>([
     ['a day', ({ timeline }) => timeline.advanceBy(MS_PER_DAY)],
     ['a restart of the phone', ({ phone }) => phone.restartApp()],
-    ['a reboot of the watch', ({ watch }) => watch.reboot()],
+    ['a reboot of the watch', ({ watch }) => watch.rebootDevice()],
     ['the watch is set ahead', ({ watch }) => watch.services.clock.shiftWallClock(MS_PER_HOUR)],
     ['the watch is set back', ({ watch }) => watch.services.clock.shiftWallClock(-MS_PER_HOUR)],
     ['the phone is set ahead', ({ phone }) => phone.services.clock.shiftWallClock(MS_PER_HOUR)],
@@ -175,7 +175,7 @@ describe('a deletion over a faulty link', () => {
     const pair = createTestPair();
     const deliverMessages = holdMessages(pair.link, 'log:delete');
     deleteBetweenReadings(pair);
-    pair.watch.reboot();
+    pair.watch.rebootDevice();
 
     deliverMessages();
     pair.timeline.advanceBy(MS_PER_MIN);
@@ -189,7 +189,7 @@ describe('a deletion over a faulty link', () => {
     deleteBetweenReadings(pair);
     pair.watch.services.clock.shiftWallClock(MS_PER_HOUR);
 
-    pair.watch.reboot();
+    pair.watch.rebootDevice();
     pair.timeline.advanceBy(MS_PER_MIN);
 
     expect(listBpms(openLog(pair.watch.services.storage).reader)).toEqual(LATER_BPMS);

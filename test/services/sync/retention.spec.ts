@@ -77,7 +77,7 @@ describe('retention on the watch', () => {
     watch.runtime.stopMonitoring();
 
     watch.services.clock.shiftWallClock(365 * MS_PER_DAY);
-    watch.reboot();
+    watch.rebootDevice();
 
     expect(openLog(watch.services.storage).reader.listDates()).toContain('2027-01-09');
   });

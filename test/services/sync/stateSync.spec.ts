@@ -23,7 +23,7 @@ describe('state', () => {
     const messages = recordMessages(link, 'state:update');
     watch.simulateHeartRate({ bpm: 95, durationSec: 12 });
     const delayedMessages = [...messages];
-    if (isRebooted) watch.reboot();
+    if (isRebooted) watch.rebootDevice();
     watch.runtime.stopMonitoring();
     timeline.advanceBy(0);
 

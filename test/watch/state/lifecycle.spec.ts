@@ -1,6 +1,6 @@
 import { createTestWatch, listEventTypes } from '../../support/createTestWatch';
 
-describe.each(['restartApp', 'reboot'])('after %s', (restart) => {
+describe.each(['restartApp', 'rebootDevice'])('after %s', (restart) => {
   it('monitoring resumes', () => {
     const watch = createTestWatch();
 
@@ -89,7 +89,7 @@ describe('the foreground service', () => {
   it('starts when the app is opened after Android refused it', () => {
     const watch = createTestWatch({}, { isScreenOn: false });
     watch.services.foregroundService.setBackgroundStartAllowed(false);
-    watch.reboot();
+    watch.rebootDevice();
 
     watch.services.display.setScreenState('on');
 
