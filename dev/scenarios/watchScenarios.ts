@@ -177,7 +177,7 @@ const quickSettingsScenarios: WatchScenario[] = [
   {
     name: 'watch-settings-quiet-hours',
     settings: PACING_SETTINGS.quietHours,
-    scrollToText: 'Turn off',
+    scrollToText: 'End quiet',
   },
   { name: 'watch-settings-phone-opened', presses: ['More on phone'] },
   {
