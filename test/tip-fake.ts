@@ -1,3 +1,4 @@
+import { str as getCrc32 } from 'crc-32';
 import { createEmitter } from '~/services/platform/emitter';
 import type {
   BuyResult,
@@ -63,12 +64,7 @@ export function createFakeTipBilling(): FakeTipBilling {
   };
 }
 
-/** Hashes with Web Crypto, which Node and the browser both provide. */
+/** Uses CRC-32, because Web Crypto answers from another thread, which a fake clock cannot wait for. */
 export function createFakeTokenHasher(): TokenHasher {
-  return {
-    async hashToken(token) {
-      const digest = await crypto.subtle.digest('SHA-256', new TextEncoder().encode(token));
-      return [...new Uint8Array(digest)].map((byte) => byte.toString(16).padStart(2, '0')).join('');
-    },
-  };
+  return { hashToken: (token) => Promise.resolve(String(getCrc32(token))) };
 }

@@ -9,7 +9,7 @@ const START_TS = 1_800_000_000_000;
 const STORED_PURCHASE = {
   productId: 'tip_small',
   purchasedAt: START_TS,
-  tokenHash: 'bbbe5d3db6d6de18a3a2d0cc0e3d6a6e7fc35b5a4e192fc25cac53d7caf59c93',
+  tokenHash: '1491154895',
 };
 
 function createTestTips(outcome: TipOutcome) {
