@@ -1,5 +1,5 @@
 import { fireEventAsync, renderAsync, screen, within } from '@testing-library/react-native';
-import type { ReactNode } from 'react';
+import { Profiler, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { TabParams } from '~/navigation/routes';
 import { PhoneApp } from '~/PhoneApp';
@@ -17,17 +17,25 @@ export interface PhoneRenderOptions {
   linkSource?: LinkSource;
   /** Rendered beside the phone. Testing Library fires events only in the latest rendered tree. */
   sibling?: ReactNode;
+  onRender?: () => void;
 }
 
 /** Renders the phone app, waits for its fonts and initial link, and returns queries within it. */
 export async function renderPhone(
   { runtime }: SimulatedPhone,
-  { tab, linkSource = createFakeLinkSource(), sibling }: PhoneRenderOptions = {},
+  {
+    tab,
+    linkSource = createFakeLinkSource(),
+    sibling,
+    onRender = () => undefined,
+  }: PhoneRenderOptions = {},
 ) {
   await renderAsync(
     <>
       <SafeAreaProvider testID="phone" initialMetrics={PHONE_METRICS}>
-        <PhoneApp runtime={runtime} linkSource={linkSource} />
+        <Profiler id="phone" onRender={onRender}>
+          <PhoneApp runtime={runtime} linkSource={linkSource} />
+        </Profiler>
       </SafeAreaProvider>
       {sibling}
     </>,
